@@ -1,0 +1,23 @@
+import * as z from 'zod/mini';
+
+import { isPlausiblePhone, normalizePhone } from '../phone';
+import { emptySchema, recordIdSchema } from '../schemas';
+
+export const MASKED_PHONE_FIELDS = { clients: 'phoneMasked', listings: 'propertyOwnerPhoneMasked' } as const;
+
+/** A mobile, landline or foreign number, or an empty string for no number. */
+export const contactPhoneSchema = z.string().check(
+  z.overwrite(normalizePhone),
+  z.refine((phone) => phone === '' || isPlausiblePhone(phone), 'invalidPhone'),
+);
+
+/** Sets the number of a client, or of a listing's property owner. */
+export const setContactPhoneContract = {
+  name: 'setContactPhone',
+  inputSchema: z.object({
+    collection: z.enum(['clients', 'listings']),
+    recordId: recordIdSchema,
+    phone: contactPhoneSchema,
+  }),
+  resultSchema: emptySchema,
+};

@@ -1,0 +1,5 @@
+import type { OwnedRecord } from '../record';
+
+export interface Alert extends OwnedRecord {
+  createdAt: number;
+}

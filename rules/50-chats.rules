@@ -1,0 +1,7 @@
+    match /chats/{chatId} {
+      allow read: if canOwnerRead();
+    }
+
+    match /calls/{callId} {
+      allow read: if canOwnerRead();
+    }

@@ -1,0 +1,7 @@
+    match /vrTours/{tourId} {
+      allow read: if canOwnerOrManagerRead();
+    }
+
+    match /liveSessions/{sessionId} {
+      allow read: if canOwnerOrManagerRead();
+    }

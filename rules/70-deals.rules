@@ -1,0 +1,3 @@
+    match /deals/{dealId} {
+      allow read: if canOwnerOrManagerRead();
+    }
