@@ -1,0 +1,40 @@
+import { isValidPhoneNumber } from 'libphonenumber-js/max';
+
+import { QUERIES } from '@/domain/contacts/queries';
+
+import { queryDocuments } from '../core/queries';
+import { readDocument, type ReadContext } from '../core/records';
+
+/** A raw number, in the server-only `phones` collection. `collection` and `recordId` name whose number it is. */
+export interface PhoneDocument {
+  agentId: string;
+  collection: 'agents' | 'clients' | 'listings' | 'chats';
+  recordId: string;
+  phone: string;
+}
+
+export function getPhonePath(collection: PhoneDocument['collection'], recordId: string): string {
+  return `phones/${collection}_${recordId}`;
+}
+
+export async function readPhone(
+  context: ReadContext,
+  collection: PhoneDocument['collection'],
+  recordId: string,
+): Promise<string | undefined> {
+  return (await readDocument<PhoneDocument>(context, getPhonePath(collection, recordId)))?.phone;
+}
+
+export async function findClientIdByPhone(
+  context: ReadContext,
+  agentId: string,
+  normalizedPhone: string,
+): Promise<string | undefined> {
+  const values = [agentId, 'clients', normalizedPhone];
+  const [contact] = await queryDocuments<PhoneDocument>(context, QUERIES.contactsByPhone, values, 1);
+  return contact?.recordId;
+}
+
+export function isAssignedPhone(normalizedPhone: string): boolean {
+  return isValidPhoneNumber(normalizedPhone, 'CN');
+}

@@ -1,0 +1,23 @@
+import { retryListingSyncContract, setListingStatusContract } from '@/domain/listings/contracts';
+
+import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { requireOwnRecord } from '../core/records';
+import { PORTAL_RETRY_SCHEDULE, retryFailedSyncs, syncToPortal } from '../portal/portalSync';
+import { listingPortalTarget } from './listingPortalTarget';
+import { processListing } from './processListing';
+import { setListingStatus } from './setListingStatus';
+
+export function createListingFunctions({ buildCallable, buildJob, buildTrigger }: FunctionBuilders): CloudFunctions {
+  return {
+    processListing: buildTrigger('listings', processListing),
+    setListingStatus: buildCallable(setListingStatusContract, setListingStatus),
+    retryListingSync: buildCallable(retryListingSyncContract, async (dependencies, { listingId }, agent) => {
+      await requireOwnRecord(dependencies, 'listings', listingId, agent.id);
+      const ref = dependencies.db.doc(`listings/${listingId}`);
+      await syncToPortal(dependencies, listingPortalTarget, ref, { isRetry: true });
+    }),
+    retryFailedListings: buildJob(PORTAL_RETRY_SCHEDULE, (dependencies) =>
+      retryFailedSyncs(dependencies, listingPortalTarget),
+    ),
+  };
+}

@@ -1,0 +1,42 @@
+import { FieldValue, type DocumentReference, type Firestore, type SetOptions } from 'firebase-admin/firestore';
+
+import type { FieldValues } from '@/domain/record';
+import { getDailyStatsId, sumCounters, type Counters } from '@/domain/statistics/counters';
+import type { Day } from '@/domain/time';
+
+import { addTimestamp } from '../core/records';
+
+/** A transaction or a write batch. */
+interface Writer {
+  set(ref: DocumentReference, fields: FieldValues, options: SetOptions): unknown;
+}
+
+interface StatsIncrement {
+  agentId: string;
+  day: Day;
+  byListing: Record<string, Counters>;
+  /** Defaults to the sum of `byListing`. A lead counts once for the agent, however many listings it matches. */
+  totals?: Counters;
+}
+
+function buildIncrements(counters: Counters): FieldValues {
+  const changedCounters = Object.entries(counters).filter(([, amount]) => amount !== 0);
+  return Object.fromEntries(changedCounters.map(([name, amount]) => [name, FieldValue.increment(amount)]));
+}
+
+/** Adds an event to `dailyStats` and `listingStats`. Use the commit that records the event, so that it counts once. */
+export function incrementStats(db: Firestore, writer: Writer, increment: StatsIncrement): void {
+  const { agentId, day, byListing, totals = sumCounters(Object.values(byListing)) } = increment;
+  // A merged empty map would replace the stored map, so empty maps are left out.
+  const listingIncrements = Object.entries(byListing)
+    .map(([listingId, counters]) => [listingId, buildIncrements(counters)] as const)
+    .filter(([, increments]) => Object.keys(increments).length > 0);
+
+  const dailyFields = addTimestamp({ agentId, day, ...buildIncrements(totals) });
+  if (listingIncrements.length > 0) dailyFields.byListing = Object.fromEntries(listingIncrements);
+  writer.set(db.doc(`dailyStats/${getDailyStatsId(agentId, day)}`), dailyFields, { merge: true });
+
+  for (const [listingId, increments] of listingIncrements) {
+    writer.set(db.doc(`listingStats/${listingId}`), addTimestamp({ agentId, ...increments }), { merge: true });
+  }
+}
