@@ -1,0 +1,16 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type * as z from 'zod/mini';
+
+import type { CallableContract } from '@/domain/callable';
+import type { AppError } from '@/domain/errors';
+import { callFunction } from '@/lib/api/callables';
+import { useServices } from '@/lib/services/context';
+
+/** Calls a Cloud Function at once. Use it for actions that need a connection; edits go through `RecordWriter`. */
+export function useCallable<Input extends z.ZodMiniType, Result extends z.ZodMiniType>(
+  contract: CallableContract<Input, Result>,
+  timeoutMs?: number,
+): UseMutationResult<z.output<Result>, AppError, z.input<Input>> {
+  const { firebase } = useServices();
+  return useMutation({ mutationFn: (input) => callFunction(firebase, contract, input, timeoutMs) });
+}

@@ -1,0 +1,26 @@
+import { useCameraPermissions, useMicrophonePermissions } from 'expo-camera';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+export type CaptureAccess = 'asking' | 'granted' | 'denied';
+
+/** Asks for the camera on mount, and checks again when the agent returns from the system settings. */
+export function useCaptureAccess({ needsMicrophone }: { needsMicrophone: boolean }): CaptureAccess {
+  const [camera, requestCamera, refreshCamera] = useCameraPermissions();
+  const [microphone, requestMicrophone, refreshMicrophone] = useMicrophonePermissions();
+
+  const requestAccess = useEffectEvent(async () => {
+    if ((await requestCamera()).granted && needsMicrophone) await requestMicrophone();
+  });
+  const refreshAccess = useEffectEvent(() => Promise.all([refreshCamera(), refreshMicrophone()]));
+
+  useEffect(() => {
+    void requestAccess();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refreshAccess());
+    return () => subscription.remove();
+  }, []);
+
+  const permissions = needsMicrophone ? [camera, microphone] : [camera];
+  if (permissions.every((permission) => permission?.granted)) return 'granted';
+  return permissions.some((permission) => permission?.status === 'denied') ? 'denied' : 'asking';
+}

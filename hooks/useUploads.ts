@@ -1,0 +1,23 @@
+import { useStore } from 'zustand';
+
+import { prepareImage, type PreparedImage } from '@/lib/media/prepareImage';
+import type { Upload } from '@/lib/media/uploadQueue';
+import { useServices } from '@/lib/services/context';
+
+import { useAccount } from './useAccount';
+
+/** Returns undefined for a URL that is already stored. */
+export function useUpload(uri: string | null | undefined): Upload | undefined {
+  return useStore(useAccount().uploads.store, ({ uploadsByUri }) => uploadsByUri.get(uri ?? ''));
+}
+
+/** Returns a function that resizes an image and starts its upload. Write the result's `uri` into the record. */
+export function useAddImage(): (sourceUri: string, maxEdge: number) => Promise<PreparedImage> {
+  const { deviceFiles } = useServices();
+  const { uploads } = useAccount();
+  return async (sourceUri, maxEdge) => {
+    const image = await prepareImage(deviceFiles, sourceUri, maxEdge);
+    await uploads.addFile(image);
+    return image;
+  };
+}

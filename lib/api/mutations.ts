@@ -1,0 +1,61 @@
+import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
+
+import { decodeRecord, type FieldValues } from '@/domain/record';
+import { listConflictingFields, pickFields, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
+import { explainRefusal } from '@/domain/sync/refusal';
+
+import { throwAppError, toAppError } from './errors';
+import type { Firebase } from './firebase';
+
+/** A document remembers its latest mutations, so that one whose acknowledgement was lost is not applied again. */
+const MAX_STORED_MUTATION_IDS = 20;
+
+/** Returns null once the mutation is applied, or the reason for its refusal. Throws when no answer arrived. */
+export async function commitMutation(
+  { db }: Firebase,
+  agentId: string,
+  mutation: PendingMutation,
+): Promise<MutationFailure | null> {
+  const { mutationId, operation, changes } = mutation;
+  const ref = doc(db, mutation.path);
+  let serverRecord: (FieldValues & { mutationIds?: string[] }) | undefined;
+
+  try {
+    return await runTransaction<MutationFailure | null>(
+      db,
+      async (transaction) => {
+        serverRecord = (await transaction.get(ref)).data();
+        const appliedIds = serverRecord?.mutationIds ?? [];
+        if (appliedIds.includes(mutationId)) return null;
+
+        const updatedAt = serverTimestamp();
+        const mutationIds = [...appliedIds, mutationId].slice(-MAX_STORED_MUTATION_IDS);
+        if (operation === 'create') {
+          if (!serverRecord) transaction.set(ref, { ...changes, agentId, updatedAt, mutationIds });
+          return null;
+        }
+        if (!serverRecord || serverRecord.isDeleted) return operation === 'delete' ? null : { code: 'notFound' };
+        if (operation === 'delete') {
+          transaction.set(ref, { agentId, updatedAt, isDeleted: true });
+          return null;
+        }
+        const conflictingFields = listConflictingFields(mutation, serverRecord);
+        if (conflictingFields.length > 0) {
+          return { code: 'conflict', serverValues: pickFields(serverRecord, conflictingFields) };
+        }
+        transaction.update(ref, { ...changes, updatedAt, mutationIds });
+        return null;
+      },
+      // One attempt fails fast offline. The queue does the retrying.
+      { maxAttempts: 1 },
+    );
+  } catch (error) {
+    if (toAppError(error).code === 'notAllowed') return explainRefusal(mutation, serverRecord);
+    throw toAppError(error);
+  }
+}
+
+export async function fetchDocument<Item>({ db }: Firebase, path: string): Promise<Item | undefined> {
+  const snapshot = await getDocFromServer(doc(db, path)).catch(throwAppError);
+  return snapshot.exists() ? decodeRecord<Item>(snapshot.id, snapshot.data()) : undefined;
+}

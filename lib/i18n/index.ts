@@ -1,0 +1,31 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+import type { Language } from '@/domain/language';
+
+import { en } from './locales/en';
+import { zh } from './locales/zh';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'zh',
+  resources: { en: { translation: en }, zh: { translation: zh } },
+  // React Native renders strings as text, so nothing needs escaping.
+  interpolation: { escapeValue: false },
+  initAsync: false,
+});
+
+export function useLanguage(): Language {
+  // Reading it through `t` gives memoised components a dependency that changes with the language.
+  return useTranslation().t('common.languageCode') === 'zh' ? 'zh' : 'en';
+}

@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { statistics as english } from '../en/statistics';
+
+export const statistics: Translation<typeof english> = {};

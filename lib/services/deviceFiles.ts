@@ -1,0 +1,32 @@
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+
+import type { DeviceFiles } from './types';
+
+/** Finds a kept file by name, because iOS moves the app's container on every update. */
+export function getKeptFile(uri: string): File {
+  return new File(Paths.document, Paths.basename(uri));
+}
+
+export const deviceFiles: DeviceFiles = {
+  async keepFile(temporaryUri, extension) {
+    const file = new File(Paths.document, `${randomUUID()}.${extension}`);
+    await new File(temporaryUri).move(file);
+    return { uri: file.uri, sizeBytes: file.size };
+  },
+  async removeFile(uri) {
+    const file = getKeptFile(uri);
+    if (file.exists) file.delete();
+  },
+  async readBase64(uri) {
+    if (!uri.startsWith('http')) return new File(uri).base64();
+    const file = await File.downloadFileAsync(uri, new File(Paths.cache, Paths.basename(uri)), { idempotent: true });
+    return file.base64();
+  },
+  async writeTemporaryFile(fileName, content) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    await file.write(content);
+    return file.uri;
+  },
+};

@@ -1,0 +1,77 @@
+import { MIRRORED_COLLECTIONS } from '@/domain/collections';
+import { listWrittenStrings, type PendingMutation } from '@/domain/sync/mutation';
+
+import { UploadQueue } from '../media/uploadQueue';
+import type { Services } from '../services/types';
+import { AccountStorage, type KeyValueStorage } from './accountStorage';
+import { watchConnection, type Connection } from './connection';
+import { MirrorRegistry } from './mirrorRegistry';
+import { MutationQueue } from './mutationQueue';
+import { MutationReplayer } from './mutationReplayer';
+import { RecordWriter } from './recordWriter';
+import { StoreMembers } from './storeMembers';
+
+export interface AccountDependencies extends Pick<
+  Services,
+  'firebase' | 'network' | 'mediaStore' | 'secureStore' | 'deviceFiles'
+> {
+  keyValueStorage: KeyValueStorage;
+  generateId: () => string;
+}
+
+/** Everything that the phone holds and runs for one signed-in user. */
+export class Account {
+  readonly storage: AccountStorage;
+  readonly queue: MutationQueue;
+  readonly writer: RecordWriter;
+  readonly uploads: UploadQueue;
+  readonly mirrors: MirrorRegistry;
+  readonly members: StoreMembers;
+  readonly connection: Connection;
+  private readonly replayer: MutationReplayer;
+
+  constructor(
+    readonly agentId: string,
+    dependencies: AccountDependencies,
+  ) {
+    const { firebase, network, secureStore, keyValueStorage, generateId } = dependencies;
+    this.storage = new AccountStorage(keyValueStorage, agentId);
+    this.queue = new MutationQueue(agentId, this.storage, secureStore, generateId);
+    this.writer = new RecordWriter(this.queue);
+    this.uploads = new UploadQueue(this.storage, dependencies);
+    this.mirrors = new MirrorRegistry(firebase, this.storage, this.queue);
+    this.members = new StoreMembers(firebase, this.mirrors, agentId);
+    this.connection = watchConnection(firebase, network, this.mirrors.getMirror('agents'));
+    const { queue, uploads, mirrors } = this;
+    this.replayer = new MutationReplayer({ firebase, network, queue, uploads, mirrors });
+
+    mirrors.getView('agents').store.subscribe(({ recordsById }) => {
+      const agent = recordsById.get(agentId);
+      this.members.setManagedStore(agent?.role === 'manager' ? agent.storeId : null);
+      // Rules deny these collections until the profile exists. Opening all of them makes every list readable offline.
+      if (agent) MIRRORED_COLLECTIONS.forEach((collection) => mirrors.getMirror(collection));
+    });
+  }
+
+  async retryMutation(mutation: PendingMutation): Promise<void> {
+    this.uploads.retryUploads(listWrittenStrings(mutation));
+    await this.queue.retryMutation(mutation.mutationId);
+  }
+
+  close(): void {
+    this.replayer.close();
+    this.uploads.close();
+    this.connection.close();
+    this.members.setManagedStore(null);
+    this.mirrors.retainAgents([]);
+  }
+
+  /** Removes the account's records, drafts, secrets and files from the device. */
+  async eraseDeviceData(): Promise<void> {
+    this.replayer.close();
+    this.uploads.close();
+    await Promise.all(this.queue.store.getState().mutations.map((mutation) => this.queue.removeMutation(mutation)));
+    await this.uploads.removeAllFiles();
+    await this.storage.clearValues();
+  }
+}

@@ -1,0 +1,110 @@
+import { isMirrored } from '@/domain/collections';
+import type { OwnedRecord } from '@/domain/record';
+import { dependsOn, listWrittenStrings, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
+
+import { callFunctionByName } from '../api/callables';
+import { toAppError } from '../api/errors';
+import type { Firebase } from '../api/firebase';
+import { commitMutation, fetchDocument } from '../api/mutations';
+import type { UploadQueue } from '../media/uploadQueue';
+import type { NetworkStore } from '../services/types';
+import type { MirrorRegistry } from './mirrorRegistry';
+import type { MutationQueue } from './mutationQueue';
+
+const FIRST_RETRY_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+interface ReplayerDependencies {
+  firebase: Firebase;
+  network: NetworkStore;
+  queue: MutationQueue;
+  uploads: UploadQueue;
+  mirrors: MirrorRegistry;
+}
+
+/** Sends queued mutations one at a time, whenever the phone is online and a mutation waits for nothing. */
+export class MutationReplayer {
+  private readonly subscriptions: (() => void)[];
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private isReplaying = false;
+  private isClosed = false;
+
+  constructor(private readonly dependencies: ReplayerDependencies) {
+    const { network, queue, uploads } = dependencies;
+    this.subscriptions = [network, queue.store, uploads.store].map((store) =>
+      store.subscribe(() => void this.replayMutations()),
+    );
+  }
+
+  async replayMutations(): Promise<void> {
+    if (this.isReplaying) return;
+    this.isReplaying = true;
+    clearTimeout(this.retryTimer);
+    try {
+      for (let mutation = this.findReadyMutation(); mutation; mutation = this.findReadyMutation()) {
+        await this.replayMutation(mutation);
+        this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      }
+    } catch {
+      this.scheduleRetry();
+    } finally {
+      this.isReplaying = false;
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.retryTimer);
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  private findReadyMutation(): PendingMutation | undefined {
+    const { network, queue, uploads } = this.dependencies;
+    if (this.isClosed || !network.getState().isOnline) return undefined;
+    const { mutations } = queue.store.getState();
+    return mutations.find(
+      (mutation, index) =>
+        !mutation.failure &&
+        uploads.getCombinedStatus(listWrittenStrings(mutation)) !== 'uploading' &&
+        !mutations.slice(0, index).some((earlierMutation) => dependsOn(mutation, earlierMutation)),
+    );
+  }
+
+  private async replayMutation(mutation: PendingMutation): Promise<void> {
+    const { firebase, queue, mirrors } = this.dependencies;
+    const failure = await this.sendMutation(mutation);
+    if (failure) return queue.markFailed(mutation.mutationId, failure);
+
+    // The listener may not have delivered the write yet. Without this read the row would show its old values.
+    if (isMirrored(mutation.collection)) {
+      const record = await fetchDocument<OwnedRecord>(firebase, mutation.path);
+      if (this.isClosed) return;
+      if (record) await mirrors.getMirror(mutation.collection).putRecord(record);
+    }
+    await queue.removeMutation(mutation);
+  }
+
+  /** Returns the reason for a refusal, and throws when no answer arrived. */
+  private async sendMutation(localMutation: PendingMutation): Promise<MutationFailure | null> {
+    const { firebase, queue, uploads } = this.dependencies;
+    if (uploads.getCombinedStatus(listWrittenStrings(localMutation)) === 'failed') return { code: 'uploadFailed' };
+    const mutation = uploads.replaceLocalUris(localMutation);
+    try {
+      if (!mutation.call) return await commitMutation(firebase, queue.agentId, mutation);
+      const secretInput = await queue.readSecretInput(mutation);
+      await callFunctionByName(firebase, mutation.call.name, { ...mutation.call.input, ...secretInput });
+      return null;
+    } catch (error) {
+      const { code, parameters } = toAppError(error);
+      if (code === 'unreachable') throw error;
+      return { code, parameters };
+    }
+  }
+
+  private scheduleRetry(): void {
+    if (this.isClosed) return;
+    this.retryTimer = setTimeout(() => void this.replayMutations(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+}

@@ -1,0 +1,62 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Agent } from '@/domain/agents/agent';
+import { QUERIES } from '@/domain/agents/queries';
+
+import type { Firebase } from '../api/firebase';
+import { watchDocuments, type QueryUpdate } from '../api/queries';
+import type { MirrorRegistry } from './mirrorRegistry';
+
+/** Whose records a screen shows. Only a manager can select more than their own. */
+export type Scope = { kind: 'own' } | { kind: 'agent'; agentId: string } | { kind: 'store' };
+
+export const OWN_SCOPE: Scope = { kind: 'own' };
+
+interface MembersState {
+  /** The store's agents, the manager included. Empty for anyone but a manager. */
+  members: Agent[];
+  /** The selection of the store filter, shared by every screen. */
+  scope: Scope;
+}
+
+/** Follows a manager's store, and drops another agent's records as soon as the access to them ends. */
+export class StoreMembers {
+  readonly store: StoreApi<MembersState> = createStore<MembersState>(() => ({ members: [], scope: OWN_SCOPE }));
+  private managedStoreId: string | null = null;
+  private stopListener?: () => void;
+
+  constructor(
+    private readonly firebase: Firebase,
+    private readonly mirrors: MirrorRegistry,
+    private readonly agentId: string,
+  ) {}
+
+  setManagedStore(storeId: string | null): void {
+    if (storeId === this.managedStoreId) return;
+    this.managedStoreId = storeId;
+    this.stopListener?.();
+    this.setMembers([]);
+    if (!storeId) return;
+    this.stopListener = watchDocuments<Agent>(
+      this.firebase,
+      { definition: QUERIES.storeMembers, values: [storeId] },
+      (update) => this.applyUpdate(update),
+      () => this.setMembers([]),
+    );
+  }
+
+  private applyUpdate({ changedItems, removedIds }: QueryUpdate<Agent>): void {
+    const replacedIds = [...removedIds, ...changedItems.map(({ id }) => id)];
+    if (replacedIds.length === 0) return;
+    const unchangedMembers = this.store.getState().members.filter(({ id }) => !replacedIds.includes(id));
+    this.setMembers([...unchangedMembers, ...changedItems].sort((left, right) => left.createdAt - right.createdAt));
+  }
+
+  private setMembers(members: Agent[]): void {
+    const memberIds = members.map(({ id }) => id);
+    const { scope } = this.store.getState();
+    const isScopeReadable = scope.kind === 'agent' ? memberIds.includes(scope.agentId) : members.length > 1;
+    this.mirrors.retainAgents([this.agentId, ...memberIds]);
+    this.store.setState({ members, scope: isScopeReadable ? scope : OWN_SCOPE });
+  }
+}
