@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/Screen';
+
+export default function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.home')} isTab>
+      {null}
+    </Screen>
+  );
+}

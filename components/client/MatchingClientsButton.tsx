@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { Listing } from '@/domain/listings/listing';
+
+export function MatchingClientsButton(_props: { listing: Listing }): ReactNode {
+  return null;
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { getCoverUrl, type Listing } from '@/domain/listings/listing';
+import { formatListingName, formatListingPrice, formatListingSize } from '@/lib/format/listing';
+import { joinFacts } from '@/lib/format/text';
+import { useLanguage } from '@/lib/i18n';
+
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { Photo } from '../ui/Photo';
+
+const THUMBNAIL_SIZE = { width: 56, height: 44 };
+
+/** A listing as one compact row: thumbnail, name, size and price. Any `ListRow` property overrides its default. */
+export function ListingSummaryRow({ listing, ...row }: { listing: Listing } & Partial<ListRowProps>): ReactNode {
+  const language = useLanguage();
+  return (
+    <ListRow
+      leading={<Photo uri={getCoverUrl(listing)} style={THUMBNAIL_SIZE} />}
+      title={formatListingName(listing, language)}
+      subtitle={joinFacts([formatListingSize(listing, language), formatListingPrice(listing, language)])}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function PromotionBadge(_props: { listingId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ServicesContext } from '@/lib/services/context';
+import type { Services } from '@/lib/services/types';
+
+const routes = require.context('../../app', true, /\.tsx$/);
+
+export function AppRoot({ services }: { services: Services }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
+}

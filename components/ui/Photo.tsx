@@ -1,0 +1,40 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radius } from '@/constants/tokens';
+import { createStyles } from '@/lib/theme';
+
+import { Icon } from './Icon';
+
+interface PhotoProps {
+  uri: string | null;
+  /** Sets the size, and the radius if it is not the small one. */
+  style: StyleProp<ViewStyle>;
+  /** Overlays, such as badges. */
+  children?: ReactNode;
+}
+
+/** A cropped picture over a placeholder, which shows while it loads and when it is missing. */
+export function Photo({ uri, style, children }: PhotoProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, style]}>
+      <Icon name="image" color="tertiary" />
+      {uri !== null && (
+        <Image source={uri} recyclingKey={uri} contentFit="cover" transition={120} style={StyleSheet.absoluteFill} />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.small,
+    overflow: 'hidden',
+    backgroundColor: colors.sunken,
+  },
+}));

@@ -1,0 +1,117 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/constants/tokens';
+import { createStyles } from '@/lib/theme';
+
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const MAX_HEIGHT_FRACTION = 0.88;
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+}
+
+interface SheetLayoutProps extends SheetProps {
+  /** Keeps the full height, for content that shrinks while the agent searches it. */
+  isTall?: boolean;
+  /** Turn it off when the content has vertical gestures of its own. */
+  isContentDraggable?: boolean;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
+}
+
+/** A bottom sheet that fits its content. Its children mount when it opens, outside the screen's navigation context. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  isTall = false,
+  isContentDraggable = true,
+  children,
+}: SheetLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const closeOnBack = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    isPresentedRef.current = true;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', closeOnBack);
+    return () => {
+      subscription.remove();
+      if (isPresentedRef.current) modal?.dismiss();
+      isPresentedRef.current = false;
+    };
+  }, [isOpen]);
+
+  /** Reports only a dismissal by gesture. After any other, the owner already knows. */
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top}
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? [maxHeight] : undefined}
+      maxDynamicContentSize={maxHeight}
+      enableContentPanningGesture={isContentDraggable}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView
+        aria-hidden={!isOpen}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <Row gap="md" justify="space-between">
+          <Text variant="section" role="heading">
+            {title}
+          </Text>
+          <IconButton icon="x" size={32} label={t('common.close')} onPress={onClose} />
+        </Row>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
+  handle: { width: 36, backgroundColor: colors.border },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+}));

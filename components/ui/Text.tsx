@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/constants/tokens';
+import { useTheme } from '@/lib/theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+/** Shrinks inside a row, so that long text wraps or truncates instead of pushing its neighbours out. */
+export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const textStyle = { color: colors[color], textAlign: align, flexShrink: 1 };
+  return (
+    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[typography[variant], textStyle, style]} {...props} />
+  );
+}
