@@ -1,0 +1,3 @@
+import type { Sandbox } from '../context';
+
+export function registerAgentCards(_sandbox: Sandbox): void {}

@@ -1,0 +1,3 @@
+import type { Sandbox } from '../context';
+
+export function registerChats(_sandbox: Sandbox): void {}

@@ -1,0 +1,3 @@
+import type { Sandbox } from '../context';
+
+export function registerLeads(_sandbox: Sandbox): void {}

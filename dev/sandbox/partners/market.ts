@@ -1,0 +1,3 @@
+import type { Sandbox } from '../context';
+
+export function registerMarket(_sandbox: Sandbox): void {}

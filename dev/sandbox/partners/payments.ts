@@ -1,0 +1,3 @@
+import type { Sandbox } from '../context';
+
+export function registerPayments(_sandbox: Sandbox): void {}

@@ -1,0 +1,3 @@
+import type { Sandbox } from '../context';
+
+export function registerPromotions(_sandbox: Sandbox): void {}

@@ -1,0 +1,3 @@
+import type { Sandbox } from '../context';
+
+export function registerResults(_sandbox: Sandbox): void {}

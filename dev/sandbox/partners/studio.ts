@@ -1,0 +1,3 @@
+import type { Sandbox } from '../context';
+
+export function registerStudio(_sandbox: Sandbox): void {}
