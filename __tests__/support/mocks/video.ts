@@ -1,0 +1,7 @@
+export { View as VideoView } from 'react-native';
+
+const player = { status: 'readyToPlay', play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
+
+export function useVideoPlayer() {
+  return player;
+}

@@ -1,0 +1,55 @@
+import { expect, test, type Page } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+
+import { DEMO_AGENTS } from '@/dev/seed/agents';
+import { en } from '@/lib/i18n/locales/en';
+import { zh } from '@/lib/i18n/locales/zh';
+
+import { openApp } from './preview';
+
+const TRANSITION_DURATION_MS = 800;
+const LOCALES = { zh: { locale: 'zh-CN', translation: zh }, en: { locale: 'en-GB', translation: en } };
+
+interface SceneStart {
+  url?: string;
+  /** Defaults to the demo store's manager. Null starts signed out. */
+  agentId?: string | null;
+}
+
+interface Scene extends SceneStart {
+  /** Seeds data of the scene's own. Scenes must not change the demo store, which they share. */
+  seedData?: () => Promise<SceneStart>;
+  /** Brings the screen into the state to capture, and waits for it. */
+  prepareScreen?: (page: Page, t: TFunction) => Promise<unknown>;
+  /** Captures a skeleton or a spinner instead of waiting for it to end. */
+  isLoading?: boolean;
+}
+
+/** Captures `screenshots/<name>.<language>.<theme>.png` in both languages and both themes. */
+export function defineScene(name: string, scene: Scene) {
+  for (const [language, { locale, translation }] of Object.entries(LOCALES)) {
+    test.describe(() => {
+      test.use({ locale });
+
+      test(`${name} ${language}`, async ({ page }) => {
+        const t = await createInstance().init({
+          lng: language,
+          resources: { [language]: { translation } },
+          interpolation: { escapeValue: false },
+        });
+        const { url, agentId = DEMO_AGENTS.chenJing.id } = { ...scene, ...(await scene.seedData?.()) };
+        await openApp(page, { url, agentId: agentId ?? undefined });
+        await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
+        await scene.prepareScreen?.(page, t);
+        if (!scene.isLoading) await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
+        await page.waitForTimeout(TRANSITION_DURATION_MS);
+
+        for (const colorScheme of ['light', 'dark'] as const) {
+          await page.emulateMedia({ colorScheme });
+          await page.waitForTimeout(TRANSITION_DURATION_MS / 4);
+          await page.screenshot({ path: `screenshots/${name}.${language}.${colorScheme}.png` });
+        }
+      });
+    });
+  }
+}
