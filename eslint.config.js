@@ -18,7 +18,7 @@ function restrictImports(files, directories, packages = []) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', '.cache/', '**/generated/', 'expo-env.d.ts'] },
+  { ignores: ['**/dist/', '**/.expo/', '.cache/', 'tmp/', '**/generated/', 'expo-env.d.ts'] },
   expoConfig,
   {
     rules: {

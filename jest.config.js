@@ -7,7 +7,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dev/preview/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/tmp/', '<rootDir>/dev/preview/dist/'],
 };
 
 const nodeProject = {

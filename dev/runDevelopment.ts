@@ -25,7 +25,7 @@ function printSummary(address: BackendAddress, hasMetro: boolean): void {
     hasMetro && `  Browser preview   ${getServiceUrl(address, 'preview')}  (the first load takes a minute)`,
     hasMetro && `  Metro for phones  ${getServiceUrl(address, 'metro')}`,
     `  Partner sandbox   ${getServiceUrl(address, 'sandbox')}  (sign-in codes, the portal, a buyer)`,
-    `  Emulators         Auth ${auth}, Firestore ${firestore}, Functions ${functions}  (log: .cache/dev/emulators.log)`,
+    `  Emulators         Auth ${auth}, Firestore ${firestore}, Functions ${functions}  (log: tmp/dev/emulators.log)`,
     '\nTest logins. The code appears on the sandbox page.\n',
     ...Object.values(DEMO_AGENTS).map(({ phone, name, role }) => `  ${phone}  ${name}  ${role}`),
     `\nAny other mobile number makes a new account. The store's invitation code is ${DEMO_INVITATION_CODE}.\n`,

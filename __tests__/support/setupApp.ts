@@ -27,8 +27,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Emulator listeners update the screens at any moment, which React reports as an update outside act().
-const printError = console.error;
-console.error = (message, ...details) => {
-  if (!/not wrapped in act|not configured to support act/.test(String(message))) printError(message, ...details);
-};
+// Emulator listeners update the screens outside act(), and a sheet finds no native scroll view under Jest.
+const EXPECTED_MESSAGE_PATTERN = /not wrapped in act|not configured to support act|scrollable node handle/;
+
+for (const level of ['warn', 'error'] as const) {
+  const printMessage = console[level];
+  console[level] = (message, ...details) => {
+    if (!EXPECTED_MESSAGE_PATTERN.test(String(message))) printMessage(message, ...details);
+  };
+}

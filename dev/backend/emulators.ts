@@ -57,12 +57,13 @@ async function writeFirebaseConfig(runDirectory: string, { host, ports }: Backen
   copyFileSync(path.join(REPOSITORY_ROOT, 'firestore.rules'), path.join(runDirectory, 'firestore.rules'));
 }
 
-/** Starts the Auth, Firestore and Functions emulators in `.cache/<runName>`, where their log is written too. */
+/** Starts the Auth, Firestore and Functions emulators in `tmp/<runName>`, where their log is written too. */
 export async function startEmulators(
   address: BackendAddress,
   runName: 'dev' | 'test' | 'browser',
 ): Promise<ChildProcess> {
-  const runDirectory = path.join(REPOSITORY_ROOT, '.cache', runName);
+  // The emulator does not reload functions under a directory whose name starts with a dot.
+  const runDirectory = path.join(REPOSITORY_ROOT, 'tmp', runName);
   const logPath = path.join(runDirectory, 'emulators.log');
   rmSync(runDirectory, { recursive: true, force: true });
   mkdirSync(runDirectory, { recursive: true });
