@@ -1,1 +1,12 @@
-export type DealErrorCode = never;
+import * as z from 'zod/mini';
+
+import { emptySchema, recordIdSchema } from '../schemas';
+
+export type DealErrorCode =
+  'dealClosed' | 'listingHasDoneDeal' | 'checklistFull' | 'duplicateChecklistItem' | 'leaseEndBeforeStart';
+
+export const completeDealContract = {
+  name: 'completeDeal',
+  inputSchema: z.object({ dealId: recordIdSchema }),
+  resultSchema: emptySchema,
+};
