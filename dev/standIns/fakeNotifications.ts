@@ -4,6 +4,7 @@ export interface FakeNotifications extends Notifications {
   state: { permission: PermissionStatus; promptAnswer: PermissionStatus; deviceToken: string; reminders: Reminder[] };
   /** Taps a notification. Called before the app listens, it acts as the notification that launched the app. */
   openUrl: (url: string) => void;
+  revokeDeviceToken(): Promise<void>;
 }
 
 export function createFakeNotifications(deviceToken: string): FakeNotifications {
@@ -26,6 +27,9 @@ export function createFakeNotifications(deviceToken: string): FakeNotifications 
     async requestPermission() {
       if (state.permission === 'undetermined') state.permission = state.promptAnswer;
       return state.permission;
+    },
+    async revokeDeviceToken() {
+      state.deviceToken = `${state.deviceToken}-renewed`;
     },
     getDeviceToken: async () => state.deviceToken,
     async setReminders(reminders) {

@@ -1,23 +1,53 @@
+import type { ListingKind } from '../listings/listing';
 import type { PortalSync } from '../portal/portalSync';
 import type { OwnedRecord } from '../record';
 import type { Day } from '../time';
 
 export const OPEN_PROMOTION_STATUSES = ['pending', 'active', 'paused', 'exhausted'] as const;
-export type PromotionStatus = (typeof OPEN_PROMOTION_STATUSES)[number] | 'ended';
+export const PORTAL_CHANNELS = ['web', 'mobileSite', 'app'] as const;
 
-export interface Promotion extends OwnedRecord {
-  listingId: string;
+export type PromotionStatus = (typeof OPEN_PROMOTION_STATUSES)[number] | 'ended';
+export type PortalChannel = (typeof PORTAL_CHANNELS)[number];
+export type PauseReason = 'agent' | 'lowBalance' | 'listingPaused';
+export type EndReason = 'agent' | 'endDate' | 'listingTraded' | 'listingRemoved';
+export type RankBand = 'top10' | 'other';
+
+/** The values that the agent sets. */
+export interface PromotionTerms {
   bidPerClickFen: number;
   dailyBudgetFen: number;
-  startDate: Day;
   /** Inclusive. */
   endDate: Day;
+}
+
+/** The listing fields that the portal request needs. A trigger keeps this copy current. */
+export interface Placement {
+  /** Null until the portal has accepted the listing. */
+  portalRef: string | null;
+  kind: ListingKind;
+  district: string | null;
+  qualityScore: number;
+}
+
+export interface Promotion extends OwnedRecord, PromotionTerms {
+  listingId: string;
+  placement: Placement;
+  startDate: Day;
   status: PromotionStatus;
-  pauseReason: 'agent' | 'lowBalance' | 'listingPaused' | null;
-  endReason: 'agent' | 'endDate' | 'listingTraded' | 'listingRemoved' | null;
+  pauseReason: PauseReason | null;
+  endReason: EndReason | null;
+  /** Incremented by each start and resume, so that a portal reply confirms only the activation that it answers. */
+  activationCount: number;
   spentTodayFen: number;
   /** The day to which `spentTodayFen` belongs. */
   spendDate: Day;
-  rankBand: 'top10' | 'other';
+  spentTotalFen: number;
+  /** Charged clicks since the start. */
+  clickCount: number;
+  /** The listing's lead counter at the start and at the end. Their difference is the promotion's lead count. */
+  leadCountAtStart: number;
+  leadCountAtEnd: number | null;
+  rankBand: RankBand;
+  createdAt: number;
   portalSync?: PortalSync;
 }

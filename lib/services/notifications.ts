@@ -13,7 +13,7 @@ async function createChannel(): Promise<void> {
   });
 }
 
-export function createNotifications(): Notifications {
+export function createNotifications(): Notifications & { revokeDeviceToken(): Promise<void> } {
   ExpoNotifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -34,6 +34,10 @@ export function createNotifications(): Notifications {
         (token) => String(token.data),
         () => null,
       ),
+    async revokeDeviceToken() {
+      await ExpoNotifications.dismissAllNotificationsAsync();
+      await ExpoNotifications.unregisterForNotificationsAsync();
+    },
     async setReminders(reminders) {
       await createChannel();
       await ExpoNotifications.cancelAllScheduledNotificationsAsync();
