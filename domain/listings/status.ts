@@ -1,4 +1,4 @@
-import type { ListingStatus } from './listing';
+import type { Listing, ListingStatus } from './listing';
 
 const NEXT_STATUSES: Record<ListingStatus, ListingStatus[]> = {
   draft: ['published', 'traded', 'removed'],
@@ -8,6 +8,18 @@ const NEXT_STATUSES: Record<ListingStatus, ListingStatus[]> = {
   removed: [],
 };
 
+export type PortalState = 'unlisted' | 'pending' | 'listed' | 'refused' | 'unreachable';
+
 export function canChangeListingStatus(currentStatus: ListingStatus, nextStatus: ListingStatus): boolean {
   return NEXT_STATUSES[currentStatus].includes(nextStatus);
+}
+
+export function getPortalState(
+  { status, portalSync, publishedAt }: Listing,
+  hasPendingMutations: boolean,
+): PortalState {
+  if (status !== 'published' && !publishedAt) return 'unlisted';
+  if (portalSync?.failure) return portalSync.failure;
+  if (hasPendingMutations || !portalSync) return 'pending';
+  return status === 'published' ? 'listed' : 'unlisted';
 }

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isListingClosed, type Listing } from '@/domain/listings/listing';
+import { useIsOwner } from '@/hooks/useScope';
+
+import { RowGroup } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+
+/** Opens other modules with this listing selected. */
+export function ListingLinks({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const isEditable = useIsOwner(listing) && !isListingClosed(listing);
+  const isForSale = listing.kind === 'sale';
+  if (!isEditable && !isForSale) return null;
+
+  function openRoute(pathname: string): void {
+    router.push({ pathname, params: { listingId: listing.id } });
+  }
+
+  return (
+    <RowGroup>
+      {isForSale && (
+        <ListRow icon="calculator" title={t('listings.links.calculator')} onPress={() => openRoute('/calculator')} />
+      )}
+      {isEditable && (
+        <ListRow icon="calendarPlus" title={t('listings.links.viewing')} onPress={() => openRoute('/agenda/viewing')} />
+      )}
+      {isEditable && (
+        <ListRow icon="handshake" title={t('listings.links.deal')} onPress={() => openRoute('/deals/new')} />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,16 @@
+import * as z from 'zod/mini';
+
+import { buildNumberField } from '../parsing/fields';
+import { parsePrice, type PriceUnit } from '../parsing/numbers';
+import { MAX_PRICE } from './listing';
+
+const priceSchema = z.number().check(z.positive('priceRequired'), z.lte(MAX_PRICE, 'outOfRange'));
+
+export function buildPriceChangeSchema(unit: PriceUnit): z.ZodMiniType<{ price: number }, { price: string }> {
+  return z.object({ price: buildNumberField((text) => parsePrice(text, unit), priceSchema) });
+}
+
+/** Returns how far `price` is above `referencePrice`, in percent with one decimal. Below is negative. */
+export function getPriceDifferencePercent(price: number, referencePrice: number): number {
+  return Math.round((price / referencePrice - 1) * 1000) / 10;
+}
