@@ -32,9 +32,14 @@ export function listIncompleteFields(listing: ListingContent): ScoredField[] {
   return [...COMMON_FIELDS, ...LAYOUT_FIELDS[listing.propertyType]].filter((field) => !isFieldComplete(listing, field));
 }
 
+/** Counts code points, so that an emoji or a rare character counts once. */
+export function getDescriptionLength(description: string): number {
+  return [...description.trim()].length;
+}
+
 export function getQualityPoints(listing: ScoredListing): Record<QualityPart, number> {
   const photoCount = Math.min(listing.photoUrls.length, FULL_SCORE_PHOTO_COUNT);
-  const descriptionLength = [...listing.description.trim()].length;
+  const descriptionLength = getDescriptionLength(listing.description);
   return {
     photos: Math.floor((MAX_QUALITY_POINTS.photos * photoCount) / FULL_SCORE_PHOTO_COUNT),
     video: listing.videoUrl ? MAX_QUALITY_POINTS.video : 0,
@@ -46,4 +51,13 @@ export function getQualityPoints(listing: ScoredListing): Record<QualityPart, nu
 
 export function getQualityScore(listing: ScoredListing): number {
   return Object.values(getQualityPoints(listing)).reduce((total, points) => total + points, 0);
+}
+
+/** Lists the points that each part could still add, largest first. */
+export function listQualityGains(listing: ScoredListing): { part: QualityPart; points: number }[] {
+  const earnedPoints = getQualityPoints(listing);
+  return (Object.keys(MAX_QUALITY_POINTS) as QualityPart[])
+    .map((part) => ({ part, points: MAX_QUALITY_POINTS[part] - earnedPoints[part] }))
+    .filter(({ points }) => points > 0)
+    .sort((left, right) => right.points - left.points);
 }
