@@ -11,6 +11,14 @@ export function useUpload(uri: string | null | undefined): Upload | undefined {
   return useStore(useAccount().uploads.store, ({ uploadsByUri }) => uploadsByUri.get(uri ?? ''));
 }
 
+/** Follows several files as one, such as a photo and its thumbnail. Progress is weighted by size. */
+export function useCombinedUpload(uris: string[]): Pick<Upload, 'status' | 'progress'> {
+  const { uploads } = useAccount();
+  const status = useStore(uploads.store, () => uploads.getCombinedStatus(uris));
+  const progress = useStore(uploads.store, () => uploads.getCombinedProgress(uris));
+  return { status, progress };
+}
+
 /** Returns a function that resizes an image and starts its upload. Write the result's `uri` into the record. */
 export function useAddImage(): (sourceUri: string, maxEdge: number) => Promise<PreparedImage> {
   const { deviceFiles } = useServices();

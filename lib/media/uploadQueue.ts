@@ -60,6 +60,13 @@ export class UploadQueue {
     return statuses.includes('failed') ? 'failed' : 'uploaded';
   }
 
+  getCombinedProgress(uris: string[]): number {
+    const uploads = this.listUploads(uris);
+    const totalBytes = uploads.reduce((total, { file }) => total + file.sizeBytes, 0);
+    const sentBytes = uploads.reduce((total, { file, progress }) => total + file.sizeBytes * progress, 0);
+    return totalBytes > 0 ? sentBytes / totalBytes : 1;
+  }
+
   replaceLocalUris<Value extends object>(value: Value): Value {
     const { uploadsByUri } = this.store.getState();
     return JSON.parse(JSON.stringify(value), (_key, item: unknown) =>
@@ -68,11 +75,28 @@ export class UploadQueue {
   }
 
   retryUploads(uris: string[]): void {
-    for (const uri of uris) {
-      const upload = this.store.getState().uploadsByUri.get(uri);
-      if (upload?.status === 'failed') this.setUpload({ ...upload, status: 'uploading' });
+    for (const upload of this.listUploads(uris)) {
+      if (upload.status === 'failed') this.setUpload({ ...upload, status: 'uploading' });
     }
     this.startUploads();
+  }
+
+  /**
+   * Removes the files of `uris` from the device and from the store, except those whose URI or URL is in `usedUris`.
+   * It never fails: what it leaves behind is removed at the next start or by the `removeUnusedMedia` job.
+   */
+  async discardFiles(uris: string[], usedUris: string[] = []): Promise<void> {
+    await this.loading;
+    const keptUris = new Set<string | null>(usedUris);
+    const unusedUploads = this.listUploads(uris).filter(
+      ({ file, url }) => !keptUris.has(file.uri) && !keptUris.has(url),
+    );
+    await Promise.allSettled(
+      unusedUploads.flatMap(({ file, url }) => [
+        this.removeUpload(file.uri),
+        url && this.services.mediaStore.remove(url),
+      ]),
+    );
   }
 
   async removeAllFiles(): Promise<void> {
@@ -104,16 +128,37 @@ export class UploadQueue {
     const { file } = upload;
     this.activeUris.add(file.uri);
     try {
-      const url = await this.services.mediaStore.upload(file, (progress) => this.setUpload({ ...upload, progress }));
+      const url = await this.services.mediaStore.upload(file, (progress) => this.updateUpload({ ...upload, progress }));
+      if (!this.hasUpload(file.uri)) return await this.services.mediaStore.remove(url);
       const finishedUpload: Upload = { file, status: 'uploaded', progress: 1, url };
       await this.storage.writeValues({ [KEY_PREFIX + file.uri]: finishedUpload });
-      this.setUpload(finishedUpload);
+      this.updateUpload(finishedUpload);
     } catch {
-      this.setUpload({ ...upload, status: this.services.network.getState().isOnline ? 'failed' : 'uploading' });
+      this.updateUpload({ ...upload, status: this.services.network.getState().isOnline ? 'failed' : 'uploading' });
     } finally {
       this.activeUris.delete(file.uri);
       this.startUploads();
     }
+  }
+
+  private listUploads(uris: string[]): Upload[] {
+    return uris.flatMap((uri) => this.store.getState().uploadsByUri.get(uri) ?? []);
+  }
+
+  private hasUpload(uri: string): boolean {
+    return this.store.getState().uploadsByUri.has(uri);
+  }
+
+  private async removeUpload(uri: string): Promise<void> {
+    const uploadsByUri = new Map(this.store.getState().uploadsByUri);
+    if (uploadsByUri.delete(uri)) this.store.setState({ uploadsByUri });
+    await this.services.deviceFiles.removeFile(uri);
+    await this.storage.removeValue(KEY_PREFIX + uri);
+  }
+
+  /** Ignores an upload that was discarded while its request was running. */
+  private updateUpload(upload: Upload): void {
+    if (this.hasUpload(upload.file.uri)) this.setUpload(upload);
   }
 
   private setUpload(upload: Upload): void {
