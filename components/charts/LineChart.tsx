@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
 
-export interface ChartPoint {
-  label: string;
-  /** Null is a gap. */
-  value: number | null;
+import type { LineChartProps } from './types';
+
+export type { ChartPoint } from './types';
+
+/** An inline require defers d3 until the first chart renders and, unlike `lazy`, shows no fallback frame. */
+function loadLinePlot(): typeof import('./LinePlot') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('./LinePlot');
 }
 
-interface LineChartProps {
-  /** What a screen reader announces. */
-  label: string;
-  points: ChartPoint[];
-  formatValue: (value: number) => string;
-  /** A low chart without the value axis, for a card on a detail screen. */
-  isCompact?: boolean;
-}
-
-export function LineChart(_props: LineChartProps): ReactNode {
-  return null;
+export function LineChart(props: LineChartProps): ReactNode {
+  const { LinePlot } = loadLinePlot();
+  return <LinePlot {...props} />;
 }

@@ -1,1 +1,3 @@
-export const statistics = {};
+export const statistics = {
+  noData: 'No data',
+};
