@@ -1,5 +1,43 @@
-import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import {
+  createLiveIngestContract,
+  endLiveSessionContract,
+  recordLiveHeartbeatContract,
+  retryTourContract,
+  saveTourContract,
+} from '@/domain/studio/contracts';
+import { audienceReportSchema } from '@/domain/studio/liveAudience';
 
-export function createStudioFunctions(_builders: FunctionBuilders): CloudFunctions {
-  return {};
+import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { PORTAL_RETRY_SCHEDULE, retryFailedSyncs, syncToPortal } from '../portal/portalSync';
+import {
+  createLiveIngest,
+  endLiveSession,
+  expireLiveSessions,
+  recordAudience,
+  recordLiveHeartbeat,
+} from './liveSessions';
+import { livePortalTarget, tourPortalTarget } from './portalTargets';
+import { processTour } from './processTour';
+import { removeListingTour, retryTour, saveTour } from './tours';
+
+export function createStudioFunctions(builders: FunctionBuilders): CloudFunctions {
+  const { buildCallable, buildJob, buildTrigger, buildWebhook } = builders;
+  return {
+    saveTour: buildCallable(saveTourContract, saveTour),
+    retryTour: buildCallable(retryTourContract, retryTour),
+    processTour: buildTrigger('vrTours', processTour),
+    removeListingTour: buildTrigger('listings', removeListingTour),
+    createLiveIngest: buildCallable(createLiveIngestContract, createLiveIngest),
+    recordLiveHeartbeat: buildCallable(recordLiveHeartbeatContract, recordLiveHeartbeat),
+    endLiveSession: buildCallable(endLiveSessionContract, endLiveSession),
+    expireLiveSessions: buildJob('* * * * *', expireLiveSessions),
+    portalLiveWebhook: buildWebhook('portal', audienceReportSchema, recordAudience),
+    syncLiveSession: buildTrigger('liveSessions', (dependencies, { ref }) =>
+      syncToPortal(dependencies, livePortalTarget, ref),
+    ),
+    retryFailedStudioSyncs: buildJob(PORTAL_RETRY_SCHEDULE, async (dependencies) => {
+      await retryFailedSyncs(dependencies, livePortalTarget);
+      await retryFailedSyncs(dependencies, tourPortalTarget);
+    }),
+  };
 }

@@ -1,0 +1,109 @@
+import type { Agent } from '@/domain/agents/agent';
+import { AppError } from '@/domain/errors';
+import type { LiveIngest, SessionInput } from '@/domain/studio/contracts';
+import { getAudienceChanges, type AudienceReport } from '@/domain/studio/liveAudience';
+import {
+  getEndChanges,
+  hasHeartbeatExpired,
+  HEARTBEAT_TIMEOUT_MS,
+  type LiveSession,
+} from '@/domain/studio/liveSession';
+import { QUERIES } from '@/domain/studio/queries';
+
+import { buildQuery, queryRecords, readPages } from '../core/queries';
+import { addTimestamp, readRecord, requireOwnRecord, type ReadContext, type TransactionContext } from '../core/records';
+import type { Dependencies } from '../dependencies';
+import { requestIngest } from '../partners/portalStudio';
+
+function updateSession(
+  { db, transaction }: TransactionContext,
+  sessionId: string,
+  changes: Partial<LiveSession>,
+): void {
+  transaction.update(db.doc(`liveSessions/${sessionId}`), addTimestamp(changes));
+}
+
+async function requireOpenSession(context: ReadContext, sessionId: string, agent: Agent): Promise<LiveSession> {
+  const session = await requireOwnRecord(context, 'liveSessions', sessionId, agent.id);
+  if (session.status === 'ended') throw new AppError('liveEnded', `session (${sessionId}) has ended`);
+  return session;
+}
+
+async function assertCanStart(context: ReadContext, session: LiveSession, nowMs: number): Promise<void> {
+  const liveSessions = await queryRecords(context, QUERIES.sessionsOfAgentByStatus, [session.agentId, 'live']);
+  const otherSession = liveSessions.find((candidate) => !hasHeartbeatExpired(candidate, nowMs));
+  if (otherSession) throw new AppError('alreadyLive', `session (${otherSession.id}) of the caller is still live`);
+
+  const listings = await Promise.all(session.listingIds.map((id) => readRecord(context, 'listings', id)));
+  if (!listings.every((listing) => listing?.agentId === session.agentId)) {
+    throw new AppError('notFound', `listingIds (${session.listingIds.join()}) must all belong to the caller`);
+  }
+  if (!listings.some((listing) => listing?.status === 'published')) {
+    throw new AppError('liveNeedsListing', `session (${session.id}) has no published listing`);
+  }
+}
+
+/** Leaves the status unchanged, so that a phone that fails to connect does not use up a scheduled session. */
+export async function createLiveIngest(
+  { db, partners, getNowMs }: Dependencies,
+  { sessionId }: SessionInput,
+  agent: Agent,
+): Promise<LiveIngest> {
+  const session = await requireOpenSession({ db }, sessionId, agent);
+  if (session.status === 'scheduled') await assertCanStart({ db }, session, getNowMs());
+  const { channel, ...ingest } = await requestIngest(partners.portal, session);
+  await db.doc(`liveSessions/${sessionId}`).update(addTimestamp({ channel }));
+  return ingest;
+}
+
+/** The phone calls it while its media connection is up. The first heartbeat makes the session live. */
+export function recordLiveHeartbeat(
+  { db, getNowMs }: Dependencies,
+  { sessionId }: SessionInput,
+  agent: Agent,
+): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const context = { db, transaction };
+    const nowMs = getNowMs();
+    const session = await requireOpenSession(context, sessionId, agent);
+    if (!session.channel) throw new AppError('notAllowed', `session (${sessionId}) has no ingest`);
+    if (session.status === 'scheduled') await assertCanStart(context, session, nowMs);
+    updateSession(context, sessionId, { status: 'live', startedAt: session.startedAt ?? nowMs, heartbeatAt: nowMs });
+  });
+}
+
+/** Ends a live session, or cancels a scheduled one. */
+export function endLiveSession(
+  { db, getNowMs }: Dependencies,
+  { sessionId }: SessionInput,
+  agent: Agent,
+): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const session = await requireOwnRecord({ db, transaction }, 'liveSessions', sessionId, agent.id);
+    if (session.status !== 'ended') updateSession({ db, transaction }, sessionId, getEndChanges(session, getNowMs()));
+  });
+}
+
+export async function expireLiveSessions({ db, getNowMs }: Dependencies): Promise<void> {
+  const nowMs = getNowMs();
+
+  function expireSession(sessionId: string): Promise<void> {
+    return db.runTransaction(async (transaction) => {
+      const session = await readRecord({ db, transaction }, 'liveSessions', sessionId);
+      // A heartbeat can arrive between the query and this transaction.
+      if (!session || !hasHeartbeatExpired(session, nowMs)) return;
+      updateSession({ db, transaction }, sessionId, getEndChanges(session, nowMs));
+    });
+  }
+
+  const expiredQuery = buildQuery(db, QUERIES.sessionsByHeartbeat, ['live', nowMs - HEARTBEAT_TIMEOUT_MS]);
+  for await (const page of readPages(expiredQuery)) await Promise.all(page.map(({ id }) => expireSession(id)));
+}
+
+/** Ignores a report for a session that is unknown or never had an ingest, because a redelivery cannot help. */
+export function recordAudience({ db }: Dependencies, report: AudienceReport): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const session = await readRecord({ db, transaction }, 'liveSessions', report.sessionId);
+    if (session?.channel) updateSession({ db, transaction }, session.id, getAudienceChanges(session, report));
+  });
+}

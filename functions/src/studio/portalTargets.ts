@@ -1,0 +1,20 @@
+import type { TourContent } from '@/domain/studio/vrTour';
+
+import { putLiveSession, putTour, type PortalLiveSession } from '../partners/portalStudio';
+import type { PortalTarget } from '../portal/portalSync';
+
+/** The portal shows a tour only through the `vrTourId` of a published listing, so a tour needs no withdrawal. */
+export const tourPortalTarget: PortalTarget<'vrTours', TourContent & { listingId: string }, unknown> = {
+  collection: 'vrTours',
+  buildPayload: ({ status, listingId, rooms, hotspots }) =>
+    status === 'ready' ? { listingId, rooms, hotspots } : null,
+  sendPayload: (portal, { recordId, payload, version }) => putTour(portal, recordId, { ...payload, version }),
+};
+
+export const livePortalTarget: PortalTarget<'liveSessions', PortalLiveSession, unknown> = {
+  collection: 'liveSessions',
+  buildPayload({ agentId, status, title, listingIds, shownListingId, scheduledAt }) {
+    return { agentId, status, title, listingIds, shownListingId, scheduledAt };
+  },
+  sendPayload: (portal, { recordId, payload, version }) => putLiveSession(portal, recordId, { ...payload, version }),
+};
