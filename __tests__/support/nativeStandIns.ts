@@ -1,7 +1,16 @@
 import { DateTimePickerStandIn } from '@/dev/standIns/DateTimePickerStandIn';
 import { MapStandIn } from '@/dev/standIns/MapStandIn';
 
-/** The services that draw native views on a phone. */
+import { createLiveCameraStandIn } from './liveStandIns';
+import { sampleVideoStandIn, TourWebViewStandIn } from './studioStandIns';
+
+/** The services that draw native views or use native media on a phone. */
 export function createNativeStandIns() {
-  return { PinMap: MapStandIn, DateTimePicker: DateTimePickerStandIn };
+  return {
+    PinMap: MapStandIn,
+    DateTimePicker: DateTimePickerStandIn,
+    TourWebView: TourWebViewStandIn,
+    sampleVideo: sampleVideoStandIn,
+    openLiveCamera: async () => createLiveCameraStandIn(),
+  };
 }

@@ -19,5 +19,8 @@ export function createNativeServices(): Omit<Services, 'firebase' | 'mediaStore'
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
     PinMap: lazy(() => import('./NativePinMap')),
     DateTimePicker: NativeDateTimePicker,
+    TourWebView: lazy(() => import('./NativeTourWebView')),
+    sampleVideo: async (uri, positions) => (await import('@/lib/services/sampleVideo')).sampleVideo(uri, positions),
+    openLiveCamera: async () => (await import('./nativeLiveCamera')).openNativeLiveCamera(),
   };
 }

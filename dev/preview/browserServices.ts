@@ -9,6 +9,9 @@ import { DateTimePickerStandIn } from '../standIns/DateTimePickerStandIn';
 import { createFakeMediaStore } from '../standIns/fakeMediaStore';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
 import { MapStandIn } from '../standIns/MapStandIn';
+import { openBrowserLiveCamera } from './browserLiveCamera';
+import { BrowserTourWebView } from './BrowserTourWebView';
+import { sampleBrowserVideo } from './sampleBrowserVideo';
 
 async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
@@ -55,5 +58,8 @@ export function createBrowserServices(address: BackendAddress, firebase: Firebas
     shareFile: downloadFile,
     PinMap: MapStandIn,
     DateTimePicker: DateTimePickerStandIn,
+    TourWebView: BrowserTourWebView,
+    sampleVideo: sampleBrowserVideo,
+    openLiveCamera: openBrowserLiveCamera,
   };
 }

@@ -3,6 +3,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Firebase } from '../api/firebase';
 import type { MediaStore } from '../media/mediaStore';
+import type { LiveCamera } from '../studio/liveCamera';
+import type { TourWebViewProps } from '../studio/tourMessages';
 
 export type NetworkStore = StoreApi<{ isOnline: boolean }>;
 
@@ -66,6 +68,12 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export interface VideoSample {
+  durationSec: number;
+  /** One temporary JPEG file per requested position. */
+  frameUris: string[];
+}
+
 /** What an entry point hands in: the backend, and every native module that exists only on a phone. */
 export interface Services {
   firebase: Firebase;
@@ -78,4 +86,9 @@ export interface Services {
   /** Fills its parent. */
   PinMap: ComponentType<PinMapProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Runs the viewer page of a VR tour, and fills its parent. */
+  TourWebView: ComponentType<TourWebViewProps>;
+  /** Reads a video on the device. `positions` are fractions of its duration. */
+  sampleVideo: (uri: string, positions: number[]) => Promise<VideoSample>;
+  openLiveCamera: () => Promise<LiveCamera>;
 }

@@ -2,6 +2,4 @@ export { View as VideoView } from 'react-native';
 
 const player = { status: 'readyToPlay', play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
 
-export function useVideoPlayer() {
-  return player;
-}
+export const useVideoPlayer = jest.fn((_uri: string) => player);
