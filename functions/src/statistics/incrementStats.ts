@@ -24,19 +24,33 @@ function buildIncrements(counters: Counters): FieldValues {
   return Object.fromEntries(changedCounters.map(([name, amount]) => [name, FieldValue.increment(amount)]));
 }
 
-/** Adds an event to `dailyStats` and `listingStats`. Use the commit that records the event, so that it counts once. */
-export function incrementStats(db: Firestore, writer: Writer, increment: StatsIncrement): void {
-  const { agentId, day, byListing, totals = sumCounters(Object.values(byListing)) } = increment;
-  // A merged empty map would replace the stored map, so empty maps are left out.
-  const listingIncrements = Object.entries(byListing)
+/** Leaves out empty maps, because a merged empty map would replace the stored one. */
+function buildListingIncrements(byListing: StatsIncrement['byListing']): (readonly [string, FieldValues])[] {
+  return Object.entries(byListing)
     .map(([listingId, counters]) => [listingId, buildIncrements(counters)] as const)
     .filter(([, increments]) => Object.keys(increments).length > 0);
+}
 
+export function incrementDailyStats(db: Firestore, writer: Writer, increment: StatsIncrement): void {
+  const { agentId, day, byListing, totals = sumCounters(Object.values(byListing)) } = increment;
+  const listingIncrements = buildListingIncrements(byListing);
   const dailyFields = addTimestamp({ agentId, day, ...buildIncrements(totals) });
   if (listingIncrements.length > 0) dailyFields.byListing = Object.fromEntries(listingIncrements);
   writer.set(db.doc(`dailyStats/${getDailyStatsId(agentId, day)}`), dailyFields, { merge: true });
+}
 
-  for (const [listingId, increments] of listingIncrements) {
+export function incrementListingStats(
+  db: Firestore,
+  writer: Writer,
+  { agentId, byListing }: Pick<StatsIncrement, 'agentId' | 'byListing'>,
+): void {
+  for (const [listingId, increments] of buildListingIncrements(byListing)) {
     writer.set(db.doc(`listingStats/${listingId}`), addTimestamp({ agentId, ...increments }), { merge: true });
   }
+}
+
+/** Adds an event to `dailyStats` and `listingStats`. Use the commit that records the event, so that it counts once. */
+export function incrementStats(db: Firestore, writer: Writer, increment: StatsIncrement): void {
+  incrementDailyStats(db, writer, increment);
+  incrementListingStats(db, writer, increment);
 }

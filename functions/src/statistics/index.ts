@@ -1,5 +1,13 @@
-import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { requestMarketStatsContract } from '@/domain/statistics/contracts';
 
-export function createStatisticsFunctions(_builders: FunctionBuilders): CloudFunctions {
-  return {};
+import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { pullMarketStats, requestMarketStats } from './pullMarketStats';
+import { raiseAlerts } from './raiseAlerts';
+
+export function createStatisticsFunctions({ buildCallable, buildJob }: FunctionBuilders): CloudFunctions {
+  return {
+    pullMarketStats: buildJob('0 5 * * *', pullMarketStats),
+    requestMarketStats: buildCallable(requestMarketStatsContract, requestMarketStats),
+    raiseAlerts: buildJob('30 8 * * *', raiseAlerts),
+  };
 }
