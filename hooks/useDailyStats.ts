@@ -6,13 +6,13 @@ import { QUERIES } from '@/domain/statistics/queries';
 import { addDays, getDayStartMs, HOUR_MS } from '@/domain/time';
 import { fetchDocuments, watchDocuments } from '@/lib/api/queries';
 import { useServices } from '@/lib/services/context';
-import { PERSISTED_QUERY } from '@/lib/stores/queryCache';
 import { OWN_SCOPE, type Scope } from '@/lib/sync/storeMembers';
 
 import { useToday } from './useNow';
 import { useQueryResource } from './useQueryResource';
 import type { Resource } from './useRecords';
 import { useScopeAgentIds } from './useScope';
+import { useScopedQueryMeta } from './useScopedQueries';
 
 const definition = QUERIES.dailyStatsSince;
 
@@ -21,14 +21,14 @@ export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): Resou
   const { firebase } = useServices();
   const queryClient = useQueryClient();
   const agentIds = useScopeAgentIds(scope);
+  const meta = useScopedQueryMeta(agentIds);
   const today = useToday();
   const firstDay = addDays(today, 1 - dayCount);
 
   const resource = useQueryResource(
     useQuery<DailyStats[]>({
       queryKey: ['dailyStats', agentIds, dayCount],
-      // Another agent's figures are never stored on the device.
-      meta: scope.kind === 'own' ? PERSISTED_QUERY : undefined,
+      meta,
       staleTime: (query) => (query.state.dataUpdatedAt < getDayStartMs(today) ? 0 : HOUR_MS),
       async queryFn() {
         const requests = agentIds.map((agentId) =>

@@ -20,13 +20,15 @@ export function useStoreMembers(): Agent[] {
   return useStore(useAccount().members.store, ({ members }) => members);
 }
 
+/** Leaves out an agent to whom the access has ended, so that no screen reopens that agent's records. */
 export function useScopeAgentIds(scope: Scope): string[] {
   const { members, agentId } = useAccount();
   return useStore(
     members.store,
     useShallow((state) => {
-      if (scope.kind === 'agent') return [scope.agentId];
-      return scope.kind === 'store' && state.members.length > 0 ? state.members.map(({ id }) => id) : [agentId];
+      const readableIds = state.members.length > 0 ? state.members.map(({ id }) => id) : [agentId];
+      if (scope.kind === 'agent') return readableIds.filter((id) => id === scope.agentId);
+      return scope.kind === 'store' ? readableIds : [agentId];
     }),
   );
 }

@@ -1,7 +1,5 @@
 export interface ChartPoint {
   label: string;
-  /** Replaces `label` on the time axis. */
-  axisLabel?: string;
   /** Null is a gap. */
   value: number | null;
 }
