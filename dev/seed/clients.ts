@@ -1,4 +1,4 @@
-import { EMPTY_CLIENT_CONTENT, type ClientStage } from '@/domain/clients/client';
+import { EMPTY_CLIENT_CONTENT, type ClientContent, type ClientStage } from '@/domain/clients/client';
 import { maskPhone } from '@/domain/phone';
 import { DAY_MS } from '@/domain/time';
 import { getPhonePath, type PhoneDocument } from '@/functions/src/contacts/phones';
@@ -38,6 +38,13 @@ const ROWS_BY_AGENT: Record<string, ClientRow[]> = {
   [DEMO_AGENTS.zhaoYang.id]: [['ms-song', '宋女士', 'new', changning, 11_000_000, 14_000_000, 4, 'lead']],
 };
 
+const DETAILS_BY_CLIENT: Record<string, Partial<ClientContent>> = {
+  'mr-zhou': { areaMinM2: 100, areaMaxM2: 130 },
+  'ms-lin': { notes: '婚房，首付已备好，周末才有空。' },
+  'mr-he': { notes: '置换，和父母同住，必须有电梯。' },
+  'mr-luo': { lostReason: '已在别处成交' },
+};
+
 /** A client who came from a lead has the `portalUserRef` `U-<client id>`. */
 export async function seedClients(context: SeedContext): Promise<void> {
   const rows = Object.entries(ROWS_BY_AGENT).flatMap(([agentId, agentRows]) =>
@@ -54,6 +61,7 @@ export async function seedClients(context: SeedContext): Promise<void> {
       { id, agentId },
       {
         ...EMPTY_CLIENT_CONTENT,
+        ...DETAILS_BY_CLIENT[id],
         ...{ name, stage, budgetMin, budgetMax, rooms, source },
         ...(source === 'lead' && { portalUserRef: `U-${id}` }),
         kind: budgetMax < MAX_RENT ? 'rent' : 'sale',

@@ -7,13 +7,17 @@ import { buildIntegerSchema, buildRequiredTextSchema, buildTextSchema, districtS
 export const CLIENT_STAGES = ['new', 'contacted', 'viewing', 'negotiating', 'closed', 'lost'] as const;
 export type ClientStage = (typeof CLIENT_STAGES)[number];
 
+export const FOLLOW_UP_TYPES = ['note', 'call', 'chat', 'visit'] as const;
+export const MAX_CLIENT_NAME_LENGTH = 40;
+export const MAX_CLIENT_DISTRICTS = 10;
+
 /** Every field that the owner edits. */
 export const clientContentSchema = z.object({
-  name: buildRequiredTextSchema(40),
+  name: buildRequiredTextSchema(MAX_CLIENT_NAME_LENGTH),
   stage: z.enum(CLIENT_STAGES),
   lostReason: buildTextSchema(200),
   kind: z.enum(LISTING_KINDS),
-  districts: z.array(districtSchema).check(z.maxLength(10, 'tooManyDistricts')),
+  districts: z.array(districtSchema).check(z.maxLength(MAX_CLIENT_DISTRICTS, 'tooManyDistricts')),
   budgetMin: z.nullable(buildIntegerSchema(0, MAX_PRICE)),
   budgetMax: z.nullable(buildIntegerSchema(0, MAX_PRICE)),
   rooms: z.nullable(buildIntegerSchema(0, 99)),
@@ -38,7 +42,7 @@ export interface Client extends OwnedRecord, ClientContent {
 
 export interface FollowUp extends OwnedRecord {
   clientId: string;
-  type: 'call' | 'chat' | 'visit' | 'note';
+  type: (typeof FOLLOW_UP_TYPES)[number];
   at: number;
   text: string;
   durationSec: number | null;

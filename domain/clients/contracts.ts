@@ -1,1 +1,11 @@
-export type ClientErrorCode = never;
+import * as z from 'zod/mini';
+
+import { emptySchema, recordIdSchema } from '../schemas';
+
+export type ClientErrorCode = 'maximumBelowMinimum';
+
+export const deleteClientContract = {
+  name: 'deleteClient',
+  inputSchema: z.object({ clientId: recordIdSchema }),
+  resultSchema: emptySchema,
+};

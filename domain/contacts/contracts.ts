@@ -21,3 +21,10 @@ export const setContactPhoneContract = {
   }),
   resultSchema: emptySchema,
 };
+
+/** Validates a number, and returns the caller's client who already has it. */
+export const findClientByPhoneContract = {
+  name: 'findClientByPhone',
+  inputSchema: z.object({ phone: contactPhoneSchema }),
+  resultSchema: z.object({ clientId: z.nullable(recordIdSchema) }),
+};

@@ -1,5 +1,12 @@
-import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { deleteClientContract } from '@/domain/clients/contracts';
 
-export function createClientFunctions(_builders: FunctionBuilders): CloudFunctions {
-  return {};
+import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { deleteClient } from './deleteClient';
+import { processFollowUp } from './processFollowUp';
+
+export function createClientFunctions({ buildCallable, buildTrigger }: FunctionBuilders): CloudFunctions {
+  return {
+    deleteClient: buildCallable(deleteClientContract, deleteClient),
+    processFollowUp: buildTrigger('followUps', processFollowUp),
+  };
 }

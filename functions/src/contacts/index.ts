@@ -1,8 +1,15 @@
-import { setContactPhoneContract } from '@/domain/contacts/contracts';
+import { findClientByPhoneContract, setContactPhoneContract } from '@/domain/contacts/contracts';
 
 import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { assertAssignedPhone, findClientIdByPhone } from './phones';
 import { setContactPhone } from './setContactPhone';
 
 export function createContactFunctions({ buildCallable }: FunctionBuilders): CloudFunctions {
-  return { setContactPhone: buildCallable(setContactPhoneContract, setContactPhone) };
+  return {
+    setContactPhone: buildCallable(setContactPhoneContract, setContactPhone),
+    findClientByPhone: buildCallable(findClientByPhoneContract, async ({ db }, { phone }, agent) => {
+      assertAssignedPhone(phone);
+      return { clientId: (await findClientIdByPhone({ db }, agent.id, phone)) ?? null };
+    }),
+  };
 }

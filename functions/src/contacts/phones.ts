@@ -1,6 +1,8 @@
 import { isValidPhoneNumber } from 'libphonenumber-js/max';
 
 import { QUERIES } from '@/domain/contacts/queries';
+import { AppError } from '@/domain/errors';
+import { maskPhone } from '@/domain/phone';
 
 import { queryDocuments } from '../core/queries';
 import { readDocument, type ReadContext } from '../core/records';
@@ -37,4 +39,10 @@ export async function findClientIdByPhone(
 
 export function isAssignedPhone(normalizedPhone: string): boolean {
   return isValidPhoneNumber(normalizedPhone, 'CN');
+}
+
+export function assertAssignedPhone(normalizedPhone: string): void {
+  if (!isAssignedPhone(normalizedPhone)) {
+    throw new AppError('invalidPhone', `phone (${maskPhone(normalizedPhone)}) is in no numbering plan`);
+  }
 }

@@ -6,7 +6,7 @@ import { maskPhone } from '@/domain/phone';
 
 import { addTimestamp, requireOwnRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
-import { findClientIdByPhone, getPhonePath, isAssignedPhone, type PhoneDocument } from './phones';
+import { assertAssignedPhone, findClientIdByPhone, getPhonePath, type PhoneDocument } from './phones';
 
 export async function setContactPhone(
   { db }: Dependencies,
@@ -14,9 +14,7 @@ export async function setContactPhone(
   agent: Agent,
 ): Promise<void> {
   const phoneMasked = phone ? maskPhone(phone) : null;
-  if (phone && !isAssignedPhone(phone)) {
-    throw new AppError('invalidPhone', `phone (${phoneMasked}) is in no numbering plan`);
-  }
+  if (phone) assertAssignedPhone(phone);
   await db.runTransaction(async (transaction) => {
     const record = await requireOwnRecord({ db, transaction }, collection, recordId, agent.id);
     if ('status' in record && record.status === 'removed') {

@@ -1,0 +1,56 @@
+import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
+
+import type { Agent } from '@/domain/agents/agent';
+import type { CallableInput } from '@/domain/callable';
+import type { Client } from '@/domain/clients/client';
+import type { deleteClientContract } from '@/domain/clients/contracts';
+import { QUERIES } from '@/domain/clients/queries';
+import { AppError } from '@/domain/errors';
+
+import { deleteClientChats } from '../chats/deleteClientChats';
+import { getPhonePath } from '../contacts/phones';
+import { buildQuery, readPages } from '../core/queries';
+import { addTimestamp, buildTombstone, decodeSnapshot } from '../core/records';
+import type { Dependencies } from '../dependencies';
+
+async function rewriteDocuments(
+  query: Query,
+  addWrite: (batch: WriteBatch, ref: DocumentReference) => void,
+): Promise<void> {
+  for await (const page of readPages(query)) {
+    const batch = query.firestore.batch();
+    for (const { ref } of page) addWrite(batch, ref);
+    await batch.commit();
+  }
+}
+
+/** A repeated call finishes an interrupted one. */
+export async function deleteClient(
+  dependencies: Dependencies,
+  { clientId }: CallableInput<typeof deleteClientContract>,
+  agent: Agent,
+): Promise<void> {
+  const { db } = dependencies;
+  const snapshot = await db.doc(`clients/${clientId}`).get();
+  if (snapshot.get('agentId') !== agent.id) throw new AppError('notFound', `The caller has no clients/${clientId}`);
+
+  const client = decodeSnapshot<Client>(snapshot);
+  const tombstone = buildTombstone(agent.id);
+  if (client) {
+    await deleteClientChats(dependencies, client);
+    // Once the client is a tombstone, the rules refuse new records that refer to it.
+    await db
+      .batch()
+      .set(snapshot.ref, tombstone)
+      .delete(db.doc(getPhonePath('clients', clientId)))
+      .commit();
+  }
+
+  const values = [agent.id, clientId];
+  for (const definition of [QUERIES.followUpsOfClient, QUERIES.viewingsOfClient]) {
+    await rewriteDocuments(buildQuery(db, definition, values), (batch, ref) => batch.set(ref, tombstone));
+  }
+  await rewriteDocuments(buildQuery(db, QUERIES.dealsOfClient, values), (batch, ref) =>
+    batch.update(ref, addTimestamp({ clientId: null })),
+  );
+}
