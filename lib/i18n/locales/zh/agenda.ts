@@ -1,4 +1,49 @@
 import type { Translation } from '../../translation';
 import type { agenda as english } from '../en/agenda';
 
-export const agenda: Translation<typeof english> = {};
+export const agenda: Translation<typeof english> = {
+  title: '日程',
+  upNext: '接下来',
+  overdue: '已逾期',
+  date: '日期',
+  time: '时间',
+  empty: '暂无安排',
+  emptyMessage: '带看、跟进和交易日期都会出现在这里。',
+  viewingWith: '带{{name}}看房',
+  followUpWith: '跟进{{name}}',
+  dealDates: {
+    deposit: '收定金',
+    contract: '签约',
+    loan: '办贷款',
+    transfer: '过户',
+    handover: '交房',
+    leaseEnd: '租约到期',
+  },
+  daysOverdue_other: '逾期{{count}}天',
+  needsFeedback: '待填反馈',
+  overlaps: '时间冲突',
+  completeFollowUp: '完成对{{name}}的跟进',
+  followUpDone: '跟进已完成',
+  viewing: {
+    title: '带看',
+    book: '预约带看',
+    booked: '带看已预约',
+    client: '客户',
+    listings: '房源',
+    addListing: '添加房源',
+    noListings: '只能带看已发布或已暂停的房源。',
+    overlap: '与 {{time}} 带{{name}}看房的时间冲突。',
+    inPast: '这个时间已经过去了。',
+    feedback: '客户反馈',
+    feedbackPlaceholder: '满意哪些地方，还有什么顾虑',
+    markDone: '完成带看',
+    cancel: '取消带看',
+    cancelled: '带看已取消',
+    bookAgain: '重新预约',
+    statuses: {
+      scheduled: '待带看',
+      done: '已完成',
+      cancelled: '已取消',
+    },
+  },
+};

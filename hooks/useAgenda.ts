@@ -1,0 +1,71 @@
+import { randomUUID } from 'expo-crypto';
+
+import { listAgendaItems, type AgendaItem } from '@/domain/agenda/agenda';
+import type { Viewing } from '@/domain/agenda/viewing';
+import type { Client } from '@/domain/clients/client';
+import { getStageAfterBooking } from '@/domain/clients/stage';
+import type { RecordContent } from '@/domain/record';
+import { joinNames } from '@/lib/format/client';
+import { formatListingName } from '@/lib/format/listing';
+import { useLanguage } from '@/lib/i18n';
+import type { Scope } from '@/lib/sync/storeMembers';
+
+import { useAccount } from './useAccount';
+import { getOwnerScope } from './useClients';
+import { useToday } from './useNow';
+import { useRecords, type Resource } from './useRecords';
+
+export function useAgendaItems(scope?: Scope): Resource<AgendaItem[]> {
+  const clients = useRecords('clients', scope);
+  const viewings = useRecords('viewings', scope);
+  const deals = useRecords('deals', scope);
+  const today = useToday();
+  const sources = [clients, viewings, deals];
+
+  return {
+    data: listAgendaItems({ clients: clients.data, viewings: viewings.data, deals: deals.data }, today),
+    status: sources.find(({ status }) => status !== 'ready')?.status ?? 'ready',
+    refresh: () => Promise.all(sources.map(({ refresh }) => refresh())),
+  };
+}
+
+export function getAgendaItemUrl(item: AgendaItem): string {
+  if (item.kind === 'viewing') return `/agenda/viewing?id=${item.viewing.id}`;
+  return item.kind === 'deal' ? `/deals/${item.deal.id}` : `/clients/${item.client.id}`;
+}
+
+/** Returns the joined names of the listings of the agent who owns `record`. */
+export function useListingNames(record: { agentId: string }, listingIds: string[]): string {
+  const language = useLanguage();
+  const listings = useRecords('listings', getOwnerScope(record)).data;
+  const names = listings
+    .filter(({ id }) => listingIds.includes(id))
+    .map((listing) => formatListingName(listing, language));
+  return joinNames(names, language);
+}
+
+/** Booking moves the client to the viewing stage. Completing logs a visit that has the viewing's id. */
+export function useSaveViewing(
+  baseViewing: Viewing | undefined,
+): (content: RecordContent<Viewing>, client: Client) => Promise<void> {
+  const { writer } = useAccount();
+
+  return async (content, client) => {
+    if (!baseViewing) {
+      await writer.createRecord('viewings', randomUUID(), content);
+      await writer.updateRecord('clients', client, { stage: getStageAfterBooking(client) });
+      return;
+    }
+    await writer.updateRecord('viewings', baseViewing, content);
+    if (content.status === 'done' && baseViewing.status !== 'done') {
+      const at = Math.min(content.startAt, Date.now());
+      await writer.createRecord('followUps', baseViewing.id, {
+        clientId: client.id,
+        type: 'visit',
+        at,
+        text: '',
+        durationSec: null,
+      });
+    }
+  };
+}
