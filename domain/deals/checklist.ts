@@ -1,8 +1,11 @@
 import { AppError } from '../errors';
 import type { ListingKind } from '../listings/listing';
+import { buildRequiredTextSchema } from '../schemas';
 import { OPEN_DEAL_STAGES, type ChecklistItem, type Deal, type DealStage, type OpenDealStage } from './deal';
+import { getNextStage, listDealStages } from './stages';
 
 export const MAX_CHECKLIST_LENGTH = 80;
+export const customItemSchema = buildRequiredTextSchema(100);
 
 const STANDARD_ITEMS = {
   sale: {
@@ -48,6 +51,12 @@ export function listStageItems(deal: Pick<Deal, 'checklist' | 'hasLoan'>, stage:
   return deal.checklist.filter(
     (item) => item.stage === stage && (deal.hasLoan || getStandardItemKey(item) !== 'loanPayout'),
   );
+}
+
+/** Lists the unticked items to confirm before moving forward: those of the stage, or of every stage before `done`. */
+export function listOpenItems(deal: Deal): ChecklistItem[] {
+  const stages = getNextStage(deal) === 'done' ? listDealStages(deal) : [deal.stage];
+  return stages.flatMap((stage) => listStageItems(deal, stage)).filter(({ done }) => !done);
 }
 
 export function countDoneItems(items: ChecklistItem[]): number {

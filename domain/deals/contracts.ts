@@ -3,7 +3,12 @@ import * as z from 'zod/mini';
 import { emptySchema, recordIdSchema } from '../schemas';
 
 export type DealErrorCode =
-  'dealClosed' | 'listingHasDoneDeal' | 'checklistFull' | 'duplicateChecklistItem' | 'leaseEndBeforeStart';
+  | 'dealClosed'
+  | 'listingHasDoneDeal'
+  | 'checklistFull'
+  | 'duplicateChecklistItem'
+  | 'leaseEndBeforeStart'
+  | 'aboveDealPrice';
 
 export const completeDealContract = {
   name: 'completeDeal',

@@ -1,5 +1,6 @@
 import type { ListingKind } from '../listings/listing';
 import type { OwnedRecord } from '../record';
+import { buildRequiredTextSchema, buildTextSchema } from '../schemas';
 import type { Day } from '../time';
 
 export const OPEN_DEAL_STAGES = ['deposit', 'contract', 'loan', 'transfer', 'handover'] as const;
@@ -8,6 +9,9 @@ export const DEAL_STAGES = [...OPEN_DEAL_STAGES, 'done', 'cancelled'] as const;
 export type OpenDealStage = (typeof OPEN_DEAL_STAGES)[number];
 export type DealStage = (typeof DEAL_STAGES)[number];
 export type DealDateKind = OpenDealStage | 'leaseStart' | 'leaseEnd';
+
+export const dealNotesSchema = buildTextSchema(5000);
+export const cancelReasonSchema = buildRequiredTextSchema(200);
 
 export interface ChecklistItem {
   stage: OpenDealStage;

@@ -3,6 +3,7 @@ import { addDays, type Day } from '../time';
 import type { Deal, DealDateKind, OpenDealStage } from './deal';
 import { isStageBefore, listDealStages } from './stages';
 
+const DEFAULT_LEASE_DAYS = 365;
 const STAGE_REMINDER_DAYS = 1;
 export const LEASE_REMINDER_DAYS = 30;
 
@@ -33,6 +34,12 @@ export function listOpenDealDates(deal: Deal, today: Day): DealDate[] {
 
 export function listDateKinds(deal: Deal): DealDateKind[] {
   return deal.kind === 'rent' ? [...listDealStages(deal), 'leaseStart', 'leaseEnd'] : listDealStages(deal);
+}
+
+/** Returns the day on which the date picker opens. An unset lease end opens on the last day of a one-year lease. */
+export function getSuggestedDay(dates: Deal['dates'], kind: DealDateKind, today: Day): Day {
+  const { leaseStart } = dates;
+  return dates[kind] ?? (kind === 'leaseEnd' && leaseStart ? addDays(leaseStart, DEFAULT_LEASE_DAYS - 1) : today);
 }
 
 /** Returns a copy of `dates` with one date changed. A null `day` removes it. */

@@ -1,5 +1,8 @@
-import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { completeDealContract } from '@/domain/deals/contracts';
 
-export function createDealFunctions(_builders: FunctionBuilders): CloudFunctions {
-  return {};
+import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { completeDeal } from './completeDeal';
+
+export function createDealFunctions({ buildCallable }: FunctionBuilders): CloudFunctions {
+  return { completeDeal: buildCallable(completeDealContract, completeDeal) };
 }

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import { Button } from '../ui/Button';
+import { ChipGroup } from '../ui/Chip';
+import { FormTextField } from '../ui/FormTextField';
+import { Sheet, type SheetProps } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+interface TextEntrySheetProps extends SheetProps {
+  label: string;
+  textSchema: z.ZodMiniString<string>;
+  submitLabel: string;
+  onSubmit: (text: string) => Promise<void>;
+  savedText?: string;
+  message?: string;
+  /** Chips that fill the field. */
+  suggestions?: string[];
+  multiline?: boolean;
+  isDestructive?: boolean;
+}
+
+/** Asks for one text. The form outlives the sheet's content, so a dismissal keeps what was typed. */
+export function TextEntrySheet({
+  label,
+  textSchema,
+  submitLabel,
+  onSubmit,
+  savedText = '',
+  message,
+  suggestions,
+  multiline,
+  isDestructive,
+  ...sheet
+}: TextEntrySheetProps): ReactNode {
+  const { control, handleSubmit, reset, setValue } = useForm({
+    resolver: zodResolver(z.object({ text: textSchema })),
+    values: { text: savedText },
+  });
+  const submitText = handleSubmit(async ({ text }) => {
+    await onSubmit(text);
+    sheet.onClose();
+    reset();
+  });
+
+  return (
+    <Sheet {...sheet}>
+      {message !== undefined && <Text color="secondary">{message}</Text>}
+      {suggestions && (
+        <ChipGroup
+          options={suggestions.map((value) => ({ value, label: value }))}
+          selectedValues={[]}
+          onPress={(text) => setValue('text', text, { shouldValidate: true })}
+        />
+      )}
+      <FormTextField control={control} name="text" label={label} multiline={multiline} />
+      <Button label={submitLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={submitText} />
+    </Sheet>
+  );
+}
