@@ -1,1 +1,30 @@
-export const poster = {};
+export const poster = {
+  title: 'Share listing',
+  layouts: {
+    cover: 'Cover',
+    gallery: 'Gallery',
+  },
+  share: 'Share poster',
+  copyText: 'Copy text',
+  changePhoto: 'Choose the main photo',
+  photo: 'Poster photo',
+  photoNumber: 'Photo {{number}}',
+  photosFailed: 'Photos that couldn’t load are left out.',
+  privacyHint: 'Owner details, private notes and phone numbers are left out.',
+  traded: 'This listing is already traded.',
+  forbiddenWording: 'Advertising law forbids this wording: {{phrases}}. Edit the listing before you share it.',
+  layoutFact: 'Layout',
+  priceOnRequest: 'Price on request',
+  invitation: 'Message me to book a viewing',
+  license: 'Licence',
+  tags: {
+    twoYears: 'Held 2+ years',
+    fiveYears: 'Held 5+ years',
+    fiveYearsOnlyHome: 'Only home, 5+ years',
+    decoration: '{{decoration}} finish',
+    lift: 'Lift',
+    yearBuilt: 'Built {{year}}',
+  },
+  textHeading: '{{kind}}: {{name}}',
+  textFact: '{{label}}: {{value}}',
+};
