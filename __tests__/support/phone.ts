@@ -1,35 +1,57 @@
 import { randomUUID } from 'node:crypto';
 
+import { terminate, type Firestore } from 'firebase/firestore';
+
 import type { MirroredCollection } from '@/domain/collections';
 import { Account } from '@/lib/sync/account';
 
+import { getDemoAsset } from './demoMedia';
 import { connectToBackend, createDevice } from './device';
 import { waitUntil } from './waitUntil';
 
 const closeCallbacks = new Set<() => Promise<void>>();
 afterEach(() => Promise.all([...closeCallbacks].map((closeAccount) => closeAccount())));
 
-/** A phone without screens and with storage of its own, for tests of the sync layer. */
-export function createPhone() {
+/**
+ * A phone without screens and with storage of its own, for tests of the sync layer. Pass `connectAs` of `setUpRules`
+ * as `connectFirestore` to use a project without triggers.
+ */
+export function createPhone({ connectFirestore }: { connectFirestore?: (agentId: string) => Firestore } = {}) {
   const device = createDevice();
   const storedValues = new Map<string, string>();
+  /** A batch that includes an unreadable key fails as a whole, as on Android. */
+  const storageFaults = { isFull: false, unreadableKeys: new Set<string>() };
   const keyValueStorage = {
-    getAllKeys: async () => [...storedValues.keys()],
-    multiGet: async (keys: readonly string[]) => keys.map((key) => [key, storedValues.get(key) ?? null] as const),
-    multiSet: jest.fn(async (entries: [string, string][]) =>
-      entries.forEach(([key, value]) => storedValues.set(key, value)),
-    ),
+    getAllKeys: jest.fn(async () => [...storedValues.keys()]),
+    async multiGet(keys: readonly string[]) {
+      if (keys.some((key) => storageFaults.unreadableKeys.has(key))) throw new Error('Row too big for CursorWindow');
+      return keys.map((key) => [key, storedValues.get(key) ?? null] as const);
+    },
+    multiSet: jest.fn(async (entries: [string, string][]) => {
+      if (storageFaults.isFull) throw new Error('SQLITE_FULL');
+      entries.forEach(([key, value]) => storedValues.set(key, value));
+    }),
     multiRemove: jest.fn(async (keys: readonly string[]) => keys.forEach((key) => storedValues.delete(key))),
   };
 
-  /** Starts the app's data layer. `closeAccount` acts as killing the app. */
+  /** Starts the app's data layer. `closeAccount` acts as killing the app: later writes never reach the storage. */
   async function openAccount(agentId: string) {
-    const { closeConnection, ...connection } = await connectToBackend(agentId);
-    const account = new Account(agentId, { ...device, ...connection, keyValueStorage, generateId: randomUUID });
+    const { closeConnection, mediaStore, ...connection } = await connectToBackend(agentId);
+    const firebase = { ...connection.firebase, db: connectFirestore?.(agentId) ?? connection.firebase.db };
+    const runStorage = { ...keyValueStorage };
+    const account = new Account(agentId, {
+      ...device,
+      firebase,
+      mediaStore,
+      keyValueStorage: runStorage,
+      generateId: randomUUID,
+    });
 
     async function closeAccount() {
       closeCallbacks.delete(closeAccount);
+      Object.assign(runStorage, { multiSet: async () => undefined, multiRemove: async () => undefined });
       account.close();
+      if (connectFirestore) await terminate(firebase.db);
       await closeConnection();
     }
 
@@ -37,22 +59,39 @@ export function createPhone() {
       return account.mirrors.getView(collection).store.getState();
     }
 
+    /** Starts the upload of a demo photo and returns its local URI. */
+    async function addPhoto() {
+      const file = await device.deviceFiles.keepFile(getDemoAsset('study-1.jpg').uri, 'jpg');
+      await account.uploads.addFile({ ...file, contentType: 'image/jpeg' });
+      return file.uri;
+    }
+
+    const listMutations = () => account.queue.store.getState().mutations;
+
     closeCallbacks.add(closeAccount);
     await waitUntil(() => readView('agents').isLoaded);
     return {
-      ...connection,
+      firebase,
+      mediaStore,
       account,
       closeAccount,
       readView,
-      listMutations: () => account.queue.store.getState().mutations,
+      addPhoto,
+      listMutations,
+      editListing: (listingId: string, values: object) =>
+        account.writer.updateRecord('listings', readView('listings').recordsById.get(listingId), values),
+      waitUntilSynced: () => waitUntil(() => listMutations().length === 0),
+      waitUntilFailed: () => waitUntil(() => listMutations().find(({ failure }) => failure)),
     };
   }
 
   return {
     ...device,
     storedValues,
+    storageFaults,
     keyValueStorage,
     openAccount,
+    findStoredKey: (text: string) => [...storedValues.keys()].find((key) => key.includes(text)),
     setOnline: (isOnline: boolean) => device.network.setState({ isOnline }),
   };
 }

@@ -4,6 +4,8 @@ import type { CollectionName } from '../collections';
 import type { ErrorCode, ErrorParameters } from '../errors';
 import type { FieldValues, OwnedRecord } from '../record';
 
+const FINAL_FAILURE_CODES: ErrorCode[] = ['notFound', 'listingTraded', 'listingRemoved', 'dealClosed', 'secretLost'];
+
 export interface MutationFailure {
   code: ErrorCode;
   parameters?: ErrorParameters;
@@ -47,10 +49,15 @@ export function listChangedFields(record: object, values: FieldValues): string[]
   return Object.keys(values).filter((field) => !isEqual(recordValues[field], values[field] ?? null));
 }
 
-/** Lists the fields that the server holds with neither the base value nor the new value. */
-export function listConflictingFields(mutation: PendingMutation, serverRecord: object): string[] {
-  const changedOnServer = listChangedFields(serverRecord, mutation.baseValues);
-  return listChangedFields(serverRecord, mutation.changes).filter((field) => changedOnServer.includes(field));
+/** True when the server can never accept the mutation, so that Discard is the only choice. */
+export function isFailureFinal({ code }: MutationFailure): boolean {
+  return FINAL_FAILURE_CODES.includes(code);
+}
+
+/** A refused edit stays visible so that the agent can correct it. A refused action did not happen. */
+function isOverlaid({ operation, call, failure }: PendingMutation): boolean {
+  if (!failure || operation === 'create') return true;
+  return operation === 'update' && !call && !isFailureFinal(failure);
 }
 
 /** Applies `mutations` to `recordsById` in place. Untouched records keep their identity. */
@@ -59,9 +66,7 @@ export function overlayMutations<Item extends OwnedRecord>(
   mutations: PendingMutation[],
   agentId: string,
 ): void {
-  for (const { operation, recordId, changes, createdAt, call, failure } of mutations) {
-    // A refused edit stays visible so that the agent can correct it. A refused action did not happen.
-    if (failure && operation !== 'create' && (call || operation === 'delete')) continue;
+  for (const { operation, recordId, changes, createdAt } of mutations.filter(isOverlaid)) {
     const record = recordsById.get(recordId);
     if (operation === 'delete') {
       recordsById.delete(recordId);
@@ -81,10 +86,4 @@ export function listStrings(value: unknown): string[] {
 
 export function listWrittenStrings(mutation: PendingMutation): string[] {
   return listStrings([mutation.changes, mutation.call?.input]);
-}
-
-/** A mutation depends on earlier mutations of its record, and on the creation of any record that it refers to. */
-export function dependsOn(mutation: PendingMutation, earlierMutation: PendingMutation): boolean {
-  if (mutation.path === earlierMutation.path) return true;
-  return earlierMutation.operation === 'create' && listWrittenStrings(mutation).includes(earlierMutation.recordId);
 }

@@ -29,3 +29,9 @@ export function toAppError(error: unknown): AppError {
 export function throwAppError(error: unknown): never {
   throw toAppError(error);
 }
+
+/** A callable is sent without an ID token when its refresh fails, so `unauthenticated` is not a refusal either. */
+export function isTransportError(error: unknown): boolean {
+  const { code } = toAppError(error);
+  return code === 'unreachable' || code === 'unauthenticated';
+}

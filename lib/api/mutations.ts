@@ -1,8 +1,8 @@
 import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
 
 import { decodeRecord, type FieldValues } from '@/domain/record';
-import { listConflictingFields, pickFields, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
-import { explainRefusal } from '@/domain/sync/refusal';
+import { listChangedFields, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
+import { explainRefusal, findUpdateFailure } from '@/domain/sync/refusal';
 
 import { throwAppError, toAppError } from './errors';
 import type { Firebase } from './firebase';
@@ -39,10 +39,9 @@ export async function commitMutation(
           transaction.set(ref, { agentId, updatedAt, isDeleted: true });
           return null;
         }
-        const conflictingFields = listConflictingFields(mutation, serverRecord);
-        if (conflictingFields.length > 0) {
-          return { code: 'conflict', serverValues: pickFields(serverRecord, conflictingFields) };
-        }
+        if (listChangedFields(serverRecord, changes).length === 0) return null;
+        const failure = findUpdateFailure(mutation, serverRecord);
+        if (failure) return failure;
         transaction.update(ref, { ...changes, updatedAt, mutationIds });
         return null;
       },

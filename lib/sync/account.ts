@@ -1,6 +1,7 @@
 import { MIRRORED_COLLECTIONS } from '@/domain/collections';
 import { listWrittenStrings, type PendingMutation } from '@/domain/sync/mutation';
 
+import { removeAutosaveSecrets } from '../autosave';
 import { UploadQueue } from '../media/uploadQueue';
 import type { Services } from '../services/types';
 import { AccountStorage, type KeyValueStorage } from './accountStorage';
@@ -32,7 +33,7 @@ export class Account {
 
   constructor(
     readonly agentId: string,
-    dependencies: AccountDependencies,
+    private readonly dependencies: AccountDependencies,
   ) {
     const { firebase, network, secureStore, keyValueStorage, generateId } = dependencies;
     this.storage = new AccountStorage(keyValueStorage, agentId);
@@ -42,8 +43,8 @@ export class Account {
     this.mirrors = new MirrorRegistry(firebase, this.storage, this.queue);
     this.members = new StoreMembers(firebase, this.mirrors, agentId);
     this.connection = watchConnection(firebase, network, this.mirrors.getMirror('agents'));
-    const { queue, uploads, mirrors } = this;
-    this.replayer = new MutationReplayer({ firebase, network, queue, uploads, mirrors });
+    const { connection, queue, uploads, mirrors } = this;
+    this.replayer = new MutationReplayer({ firebase, network, connection, queue, uploads, mirrors });
 
     mirrors.getView('agents').store.subscribe(({ recordsById }) => {
       const agent = recordsById.get(agentId);
@@ -56,6 +57,11 @@ export class Account {
   async retryMutation(mutation: PendingMutation): Promise<void> {
     this.uploads.retryUploads(listWrittenStrings(mutation));
     await this.queue.retryMutation(mutation.mutationId);
+  }
+
+  /** Sends the queued mutations now, without waiting for the retry delay. */
+  replayMutations(): Promise<void> {
+    return this.replayer.replayMutations();
   }
 
   close(): void {
@@ -72,6 +78,7 @@ export class Account {
     this.uploads.close();
     await Promise.all(this.queue.store.getState().mutations.map((mutation) => this.queue.removeMutation(mutation)));
     await this.uploads.removeAllFiles();
+    await removeAutosaveSecrets(this.storage, this.dependencies.secureStore);
     await this.storage.clearValues();
   }
 }

@@ -2,22 +2,40 @@ import { AppError } from '@/domain/errors';
 
 /** Raise it, with a migration, when the shape of a stored value changes. */
 const FORMAT_VERSION = 1;
+/** Stands for a row that the device cannot read. It is not valid JSON. */
+const UNREADABLE_TEXT = '';
+
+type StoredEntry = readonly [key: string, text: string | null];
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiGet(keys: readonly string[]): Promise<readonly StoredEntry[]>;
   multiSet(entries: [string, string][]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
 export interface StoredValues<Value> {
   values: Value[];
-  /** Keys whose text is not valid JSON. */
+  /** Keys that could not be read, or whose text is not the JSON of a valid value. */
   corruptKeys: string[];
 }
 
-/** JSON values on the device, visible to one account only. */
+type Validator = (value: unknown) => boolean;
+
+function parseJson<Value>(text: string): Value | undefined {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function isObject(value: unknown): boolean {
+  return typeof value === 'object' && value !== null;
+}
+
+/** JSON values on the device, visible to one account only. Reads never throw, so that the app always starts. */
 export class AccountStorage {
   private readonly prefix: string;
   private isCleared = false;
@@ -31,11 +49,13 @@ export class AccountStorage {
 
   /** Returns undefined for a missing or corrupt value. */
   async readValue<Value>(key: string): Promise<Value | undefined> {
-    return (await this.readKeys<Value>([this.prefix + key])).values[0];
+    return (await this.readKeys<Value>([this.prefix + key], (value) => value !== null)).values[0];
   }
 
-  async readValues<Value>(keyPrefix: string): Promise<StoredValues<Value>> {
-    return this.readKeys(await this.listKeys(keyPrefix));
+  /** Reports `keyPrefix` itself as corrupt when the keys cannot be listed. */
+  async readValues<Value>(keyPrefix: string, isValid: Validator = isObject): Promise<StoredValues<Value>> {
+    const keys = await this.listKeys(keyPrefix).catch(() => null);
+    return keys ? this.readKeys(keys, isValid) : { values: [], corruptKeys: [keyPrefix] };
   }
 
   /** Throws `storageFull` when the device refuses the write. */
@@ -67,14 +87,23 @@ export class AccountStorage {
     return (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix + keyPrefix));
   }
 
-  private async readKeys<Value>(keys: string[]): Promise<StoredValues<Value>> {
+  /** One unreadable row fails a whole batch on Android, so a failed batch is read again key by key. */
+  private async readTexts(keys: string[]): Promise<readonly StoredEntry[]> {
+    try {
+      return keys.length > 0 ? await this.storage.multiGet(keys) : [];
+    } catch {
+      if (keys.length === 1) return keys.map((key) => [key, UNREADABLE_TEXT]);
+      return (await Promise.all(keys.map((key) => this.readTexts([key])))).flat();
+    }
+  }
+
+  private async readKeys<Value>(keys: string[], isValid: Validator): Promise<StoredValues<Value>> {
     const result: StoredValues<Value> = { values: [], corruptKeys: [] };
-    for (const [key, text] of keys.length > 0 ? await this.storage.multiGet(keys) : []) {
-      try {
-        if (text !== null) result.values.push(JSON.parse(text));
-      } catch {
-        result.corruptKeys.push(key.slice(this.prefix.length));
-      }
+    for (const [key, text] of await this.readTexts(keys)) {
+      if (text === null) continue;
+      const value = parseJson<Value>(text);
+      if (value !== undefined && isValid(value)) result.values.push(value);
+      else result.corruptKeys.push(key.slice(this.prefix.length));
     }
     return result;
   }

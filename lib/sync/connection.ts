@@ -18,6 +18,16 @@ export interface Connection {
   close: () => void;
 }
 
+/** Kept per Firestore instance, which outlives an account. */
+const isEnabledByFirestore = new WeakMap<Firebase['db'], boolean>();
+
+/** Enabling an enabled network opens a second stream, after which Firestore fails every request with an assertion. */
+function updateFirestoreNetwork(firebase: Firebase, isEnabled: boolean): void {
+  if (isEnabled === (isEnabledByFirestore.get(firebase.db) ?? true)) return;
+  isEnabledByFirestore.set(firebase.db, isEnabled);
+  void setNetworkEnabled(firebase, isEnabled);
+}
+
 /** Derives the connection status from the phone's network and from the listener of `mirror`. */
 export function watchConnection(firebase: Firebase, network: NetworkStore, mirror: Mirror<OwnedRecord>): Connection {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: 'online' }));
@@ -32,7 +42,7 @@ export function watchConnection(firebase: Firebase, network: NetworkStore, mirro
   }
 
   function applyNetworkState(): void {
-    void setNetworkEnabled(firebase, network.getState().isOnline);
+    updateFirestoreNetwork(firebase, network.getState().isOnline);
     updateStatus();
   }
 

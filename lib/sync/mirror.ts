@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MirroredCollection } from '@/domain/collections';
 import { buildMirrorQuery } from '@/domain/query';
 import type { OwnedRecord } from '@/domain/record';
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import type { Firebase } from '../api/firebase';
 import { watchDocuments, type QueryUpdate } from '../api/queries';
@@ -12,6 +12,8 @@ import type { MirrorContent, MirrorStorage } from './mirrorStorage';
 
 /** `updatedAt` is the time of the request, so a write can commit after one with a newer timestamp. */
 const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
+/** Firestore reconnects a listener by itself, but never reopens one that the server ended with an error. */
+const RESTART_DELAY_MS = 30 * SECOND_MS;
 
 export interface MirrorState<Item> extends MirrorContent<Item> {
   /** True once the stored records have been read. */
@@ -53,7 +55,7 @@ export class Mirror<Item extends OwnedRecord> {
       this.firebase,
       { definition: buildMirrorQuery(this.collection), values: [this.agentId, since] },
       (update) => this.applyUpdate(update),
-      () => this.store.setState({ isLive: false, hasFailed: true }),
+      () => this.scheduleRestart(),
     );
   }
 
@@ -73,6 +75,12 @@ export class Mirror<Item extends OwnedRecord> {
   private async loadRecords(): Promise<void> {
     this.store.setState({ ...(await this.storage?.loadContent()), isLoaded: true });
     this.restartListener();
+  }
+
+  private scheduleRestart(): void {
+    const timer = setTimeout(() => this.restartListener(), RESTART_DELAY_MS);
+    this.stopListener = () => clearTimeout(timer);
+    this.store.setState({ isLive: false, hasFailed: true });
   }
 
   /** Ignores `removedIds`: only a tombstone deletes a record. */

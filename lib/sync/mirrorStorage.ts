@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import type { OwnedRecord } from '@/domain/record';
 
 import type { AccountStorage } from './accountStorage';
@@ -11,9 +13,13 @@ export interface MirrorContent<Item> {
   cursor: number | null;
 }
 
-interface Checkpoint {
-  cursor: number | null;
-  recordCount: number;
+const checkpointSchema = z.object({ cursor: z.nullable(z.number()), recordCount: z.int() });
+
+function isChunk(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.every((record) => typeof record?.id === 'string' && typeof record.updatedAt === 'number')
+  );
 }
 
 function getChunkIndex(recordId: string): number {
@@ -37,20 +43,18 @@ export class MirrorStorage<Item extends OwnedRecord> {
     this.checkpointKey = `mirror/${collection}/checkpoint`;
   }
 
-  /** Unreadable or incomplete content is dropped with its cursor, so that the mirror reads everything again. */
+  /** Incomplete content stays readable but loses its cursor, so that the mirror reads everything again. */
   async loadContent(): Promise<MirrorContent<Item>> {
-    try {
-      const [chunks, checkpoint] = await Promise.all([
-        this.storage.readValues<Item[]>(this.chunkPrefix),
-        this.storage.readValue<Checkpoint>(this.checkpointKey),
-      ]);
-      const recordsById = new Map(chunks.values.flat().map((record) => [record.id, record]));
-      if (checkpoint?.recordCount === recordsById.size) return { recordsById, cursor: checkpoint.cursor };
-    } catch {
-      // The server holds the same records.
-    }
+    const [chunks, storedCheckpoint] = await Promise.all([
+      this.storage.readValues<Item[]>(this.chunkPrefix, isChunk),
+      this.storage.readValue(this.checkpointKey),
+    ]);
+    const recordsById = new Map(chunks.values.flat().map((record) => [record.id, record]));
+    const checkpoint = checkpointSchema.safeParse(storedCheckpoint).data;
+    if (checkpoint?.recordCount === recordsById.size) return { recordsById, cursor: checkpoint.cursor };
+
     for (let index = 0; index < CHUNK_COUNT; index++) this.changedChunks.add(index);
-    return { recordsById: new Map(), cursor: null };
+    return { recordsById, cursor: null };
   }
 
   /** Saves run in order. After a failed save the stored cursor stays behind, and the next save repeats its chunks. */
@@ -68,7 +72,7 @@ export class MirrorStorage<Item extends OwnedRecord> {
     await this.storage.writeValues(chunks);
     this.changedChunks.clear();
     await this.storage.writeValues({
-      [this.checkpointKey]: { cursor, recordCount: recordsById.size } satisfies Checkpoint,
+      [this.checkpointKey]: { cursor, recordCount: recordsById.size } satisfies z.infer<typeof checkpointSchema>,
     });
   }
 }

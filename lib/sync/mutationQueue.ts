@@ -2,12 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { AppError } from '@/domain/errors';
 import type { FieldValues } from '@/domain/record';
-import { dependsOn, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
+import { applyConflictChoice } from '@/domain/sync/conflicts';
+import { isCorrection, isReplacement, mergeCorrection, rebaseMutations } from '@/domain/sync/corrections';
+import type { MutationFailure, PendingMutation } from '@/domain/sync/mutation';
+import { dependsOn } from '@/domain/sync/ordering';
+import { isStoredMutation } from '@/domain/sync/storedMutation';
 
 import type { SecureStore } from '../services/types';
 import type { AccountStorage } from './accountStorage';
 
-const KEY_PREFIX = 'mutation/';
+export const MUTATION_KEY_PREFIX = 'mutation/';
 
 export type NewMutation = Omit<PendingMutation, 'mutationId' | 'sequenceNumber' | 'createdAt' | 'failure'>;
 
@@ -23,6 +27,10 @@ function getSecretKey(mutationId: string): string {
   return `mutation.${mutationId}`;
 }
 
+function sortMutations(mutations: PendingMutation[]): PendingMutation[] {
+  return mutations.sort((left, right) => left.sequenceNumber - right.sequenceNumber);
+}
+
 /** The ordered, persisted list of edits that have not reached the server. `MutationReplayer` sends them. */
 export class MutationQueue {
   readonly store: StoreApi<QueueState> = createStore<QueueState>(() => ({
@@ -30,7 +38,7 @@ export class MutationQueue {
     corruptKeys: [],
     isLoaded: false,
   }));
-  private readonly loading: Promise<void>;
+  private lastChange: Promise<unknown>;
   private lastSequenceNumber = 0;
 
   constructor(
@@ -39,18 +47,23 @@ export class MutationQueue {
     private readonly secureStore: SecureStore,
     private readonly generateId: () => string,
   ) {
-    this.loading = this.loadMutations();
+    this.lastChange = this.loadMutations();
   }
 
   /** Resolves once the mutation is on the device's storage. `secretInput` goes to the secure store instead. */
-  async addMutation(newMutation: NewMutation, secretInput?: FieldValues): Promise<void> {
-    await this.loading;
-    const mutationId = this.generateId();
-    const sequenceNumber = ++this.lastSequenceNumber;
-    const mutation = { ...newMutation, mutationId, sequenceNumber, createdAt: Date.now(), failure: null };
-    if (secretInput) await this.secureStore.setItem(getSecretKey(mutationId), JSON.stringify(secretInput));
-    await this.storage.writeValues({ [KEY_PREFIX + mutationId]: mutation });
-    this.setMutations([...this.store.getState().mutations, mutation]);
+  addMutation(newMutation: NewMutation, secretInput?: FieldValues): Promise<void> {
+    return this.runExclusively(async () => {
+      const mutationId = this.generateId();
+      const sequenceNumber = ++this.lastSequenceNumber;
+      if (secretInput) await this.secureStore.setItem(getSecretKey(mutationId), JSON.stringify(secretInput));
+      try {
+        await this.storeMutation({ ...newMutation, mutationId, sequenceNumber, createdAt: Date.now(), failure: null });
+      } catch (error) {
+        if (secretInput) await this.secureStore.removeItem(getSecretKey(mutationId));
+        throw error;
+      }
+      await this.settleFailures(newMutation.path);
+    });
   }
 
   async readSecretInput({ mutationId, call }: PendingMutation): Promise<FieldValues> {
@@ -61,39 +74,33 @@ export class MutationQueue {
   }
 
   markFailed(mutationId: string, failure: MutationFailure): Promise<void> {
-    return this.updateMutation(mutationId, () => ({ failure }));
+    return this.changeMutation(mutationId, async (mutation) => {
+      await this.storeFailure(mutation, failure);
+      await this.settleFailures(mutation.path);
+    });
   }
 
   retryMutation(mutationId: string): Promise<void> {
-    return this.updateMutation(mutationId, () => ({ failure: null }));
+    return this.changeMutation(mutationId, (mutation) => this.storeFailure(mutation, null));
   }
 
   /** Settles a conflict. Fields in `keptFields` take this phone's value, and the others keep the server's. */
   resolveConflict(mutationId: string, keptFields: string[]): Promise<void> {
-    return this.updateMutation(mutationId, ({ changes, baseValues, failure }) => {
-      const serverValues = failure?.serverValues ?? {};
-      const acceptedValues = Object.entries(serverValues).filter(([field]) => !keptFields.includes(field));
-      return {
-        changes: { ...changes, ...Object.fromEntries(acceptedValues) },
-        baseValues: { ...baseValues, ...serverValues },
-        failure: null,
-      };
+    return this.changeMutation(mutationId, (mutation) => {
+      const resolvedMutation = applyConflictChoice(mutation, keptFields);
+      const hasChanges = Object.keys(resolvedMutation.changes).length > 0;
+      return hasChanges ? this.storeMutation(resolvedMutation) : this.deleteMutation(mutation);
     });
   }
 
   /** Discarding a creation also discards the later mutations that need the record. */
-  async discardMutation(mutation: PendingMutation): Promise<void> {
-    await this.removeMutation(mutation);
-    if (mutation.operation !== 'create') return;
-    for (const laterMutation of this.store.getState().mutations) {
-      if (dependsOn(laterMutation, mutation)) await this.discardMutation(laterMutation);
-    }
+  discardMutation({ mutationId }: PendingMutation): Promise<void> {
+    return this.changeMutation(mutationId, (mutation) => this.revertMutation(mutation));
   }
 
-  async removeMutation({ mutationId, call }: PendingMutation): Promise<void> {
-    await this.storage.removeValue(KEY_PREFIX + mutationId);
-    this.setMutations(this.store.getState().mutations.filter((mutation) => mutation.mutationId !== mutationId));
-    if (call?.hasSecretInput) await this.secureStore.removeItem(getSecretKey(mutationId));
+  /** Removes a mutation without touching the later ones, as is right once the server has applied it. */
+  removeMutation({ mutationId }: PendingMutation): Promise<void> {
+    return this.changeMutation(mutationId, (mutation) => this.deleteMutation(mutation));
   }
 
   async discardCorruptDrafts(): Promise<void> {
@@ -101,28 +108,83 @@ export class MutationQueue {
     this.store.setState({ corruptKeys: [] });
   }
 
-  private async updateMutation(
-    mutationId: string,
-    getChanges: (mutation: PendingMutation) => Partial<PendingMutation>,
-  ): Promise<void> {
-    const { mutations } = this.store.getState();
-    const mutation = mutations.find((candidate) => candidate.mutationId === mutationId);
-    if (!mutation) return;
-    const updatedMutation = { ...mutation, ...getChanges(mutation) };
-    this.setMutations(mutations.map((candidate) => (candidate === mutation ? updatedMutation : candidate)));
-    await this.storage.writeValues({ [KEY_PREFIX + mutationId]: updatedMutation });
+  /** Runs changes one at a time, so that a slow write cannot let a later mutation overtake an earlier one. */
+  private runExclusively(runChange: () => Promise<void>): Promise<void> {
+    const result = this.lastChange.then(runChange);
+    this.lastChange = result.catch(() => undefined);
+    return result;
   }
 
-  private setMutations(mutations: PendingMutation[]): void {
-    this.store.setState({ mutations: mutations.sort((left, right) => left.sequenceNumber - right.sequenceNumber) });
+  private changeMutation(mutationId: string, runChange: (mutation: PendingMutation) => Promise<void>): Promise<void> {
+    return this.runExclusively(async () => {
+      const mutation = this.store.getState().mutations.find((candidate) => candidate.mutationId === mutationId);
+      if (mutation) await runChange(mutation);
+    });
+  }
+
+  /** Drops each failed mutation of `path` that a later one replaces, and queues again each that a later one corrects. */
+  private async settleFailures(path: string): Promise<void> {
+    const mutations = this.store.getState().mutations.filter((mutation) => mutation.path === path);
+    for (const [index, mutation] of mutations.entries()) {
+      if (!mutation.failure) continue;
+      const laterMutations = mutations.slice(index + 1);
+      if (laterMutations.some((laterMutation) => isReplacement(laterMutation, mutation))) {
+        await this.revertMutation(mutation);
+        return this.settleFailures(path);
+      }
+      if (laterMutations.some((laterMutation) => isCorrection(laterMutation, mutation))) {
+        const { mergedMutation, absorbedMutations } = mergeCorrection(mutation, laterMutations);
+        await this.storeMutation(mergedMutation);
+        for (const absorbedMutation of absorbedMutations) await this.deleteMutation(absorbedMutation);
+        return this.settleFailures(path);
+      }
+    }
+  }
+
+  private async revertMutation(mutation: PendingMutation): Promise<void> {
+    const dependents = this.store
+      .getState()
+      .mutations.filter(
+        (candidate) => candidate.sequenceNumber > mutation.sequenceNumber && dependsOn(candidate, mutation),
+      );
+    // Dependents change first, because removing `mutation` lets the replayer send them.
+    if (mutation.operation === 'create') {
+      for (const dependent of dependents.reverse()) await this.revertMutation(dependent);
+    } else {
+      for (const dependent of rebaseMutations(dependents, mutation)) await this.storeMutation(dependent);
+    }
+    await this.deleteMutation(mutation);
+  }
+
+  /** Works on full storage too: after a restart the mutation is in its earlier state, and nothing is lost. */
+  private async storeFailure(mutation: PendingMutation, failure: MutationFailure | null): Promise<void> {
+    const updatedMutation = { ...mutation, failure };
+    await this.storeMutation(updatedMutation).catch(() => this.publishMutations(mutation, [updatedMutation]));
+  }
+
+  private async storeMutation(mutation: PendingMutation): Promise<void> {
+    await this.storage.writeValues({ [MUTATION_KEY_PREFIX + mutation.mutationId]: mutation });
+    this.publishMutations(mutation, [mutation]);
+  }
+
+  private async deleteMutation(mutation: PendingMutation): Promise<void> {
+    await this.storage.removeValue(MUTATION_KEY_PREFIX + mutation.mutationId);
+    this.publishMutations(mutation, []);
+    if (mutation.call?.hasSecretInput) await this.secureStore.removeItem(getSecretKey(mutation.mutationId));
+  }
+
+  private publishMutations({ mutationId }: PendingMutation, replacements: PendingMutation[]): void {
+    const otherMutations = this.store.getState().mutations.filter((mutation) => mutation.mutationId !== mutationId);
+    this.store.setState({ mutations: sortMutations([...otherMutations, ...replacements]) });
   }
 
   private async loadMutations(): Promise<void> {
-    const { values, corruptKeys } = await this.storage
-      .readValues<PendingMutation>(KEY_PREFIX)
-      .catch(() => ({ values: [], corruptKeys: [KEY_PREFIX] }));
-    this.lastSequenceNumber = Math.max(0, ...values.map(({ sequenceNumber }) => sequenceNumber));
-    this.setMutations(values);
-    this.store.setState({ corruptKeys, isLoaded: true });
+    const { values, corruptKeys } = await this.storage.readValues<PendingMutation>(
+      MUTATION_KEY_PREFIX,
+      isStoredMutation,
+    );
+    const mutations = sortMutations(values);
+    this.lastSequenceNumber = mutations.at(-1)?.sequenceNumber ?? 0;
+    this.store.setState({ mutations, corruptKeys, isLoaded: true });
   }
 }

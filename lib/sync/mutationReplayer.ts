@@ -1,13 +1,15 @@
 import { isMirrored } from '@/domain/collections';
 import type { OwnedRecord } from '@/domain/record';
-import { dependsOn, listWrittenStrings, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
+import { listWrittenStrings, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
+import { mustWaitFor } from '@/domain/sync/ordering';
 
 import { callFunctionByName } from '../api/callables';
-import { toAppError } from '../api/errors';
+import { isTransportError, toAppError } from '../api/errors';
 import type { Firebase } from '../api/firebase';
 import { commitMutation, fetchDocument } from '../api/mutations';
 import type { UploadQueue } from '../media/uploadQueue';
 import type { NetworkStore } from '../services/types';
+import type { Connection } from './connection';
 import type { MirrorRegistry } from './mirrorRegistry';
 import type { MutationQueue } from './mutationQueue';
 
@@ -17,6 +19,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 interface ReplayerDependencies {
   firebase: Firebase;
   network: NetworkStore;
+  connection: Connection;
   queue: MutationQueue;
   uploads: UploadQueue;
   mirrors: MirrorRegistry;
@@ -31,8 +34,8 @@ export class MutationReplayer {
   private isClosed = false;
 
   constructor(private readonly dependencies: ReplayerDependencies) {
-    const { network, queue, uploads } = dependencies;
-    this.subscriptions = [network, queue.store, uploads.store].map((store) =>
+    const { connection, queue, uploads } = dependencies;
+    this.subscriptions = [connection.store, queue.store, uploads.store].map((store) =>
       store.subscribe(() => void this.replayMutations()),
     );
   }
@@ -67,22 +70,29 @@ export class MutationReplayer {
       (mutation, index) =>
         !mutation.failure &&
         uploads.getCombinedStatus(listWrittenStrings(mutation)) !== 'uploading' &&
-        !mutations.slice(0, index).some((earlierMutation) => dependsOn(mutation, earlierMutation)),
+        !mutations.slice(0, index).some((earlierMutation) => mustWaitFor(mutation, earlierMutation)),
     );
   }
 
   private async replayMutation(mutation: PendingMutation): Promise<void> {
-    const { firebase, queue, mirrors } = this.dependencies;
+    const { queue } = this.dependencies;
     const failure = await this.sendMutation(mutation);
-    if (failure) return queue.markFailed(mutation.mutationId, failure);
+    if (!failure) await this.refreshRecord(mutation);
+    // After a sign-out the request ran without this account's credentials, so its refusal says nothing.
+    if (this.isClosed) return;
+    await (failure ? queue.markFailed(mutation.mutationId, failure) : queue.removeMutation(mutation));
+  }
 
-    // The listener may not have delivered the write yet. Without this read the row would show its old values.
-    if (isMirrored(mutation.collection)) {
-      const record = await fetchDocument<OwnedRecord>(firebase, mutation.path);
-      if (this.isClosed) return;
-      if (record) await mirrors.getMirror(mutation.collection).putRecord(record);
+  /** The listener may not have delivered the write yet. Without this read the row would show its old values. */
+  private async refreshRecord({ collection, path }: PendingMutation): Promise<void> {
+    const { firebase, mirrors } = this.dependencies;
+    if (!isMirrored(collection)) return;
+    try {
+      const record = await fetchDocument<OwnedRecord>(firebase, path);
+      if (record && !this.isClosed) await mirrors.getMirror(collection).putRecord(record);
+    } catch (error) {
+      if (isTransportError(error)) throw error;
     }
-    await queue.removeMutation(mutation);
   }
 
   /** Returns the reason for a refusal, and throws when no answer arrived. */
@@ -96,8 +106,8 @@ export class MutationReplayer {
       await callFunctionByName(firebase, mutation.call.name, { ...mutation.call.input, ...secretInput });
       return null;
     } catch (error) {
+      if (isTransportError(error)) throw error;
       const { code, parameters } = toAppError(error);
-      if (code === 'unreachable') throw error;
       return { code, parameters };
     }
   }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -44,6 +45,12 @@ export function createRecordView<Item extends OwnedRecord>(
     if (!shallow(inputs, lastInputs)) {
       const recordsById = new Map(states.flatMap((state) => [...state.recordsById]));
       overlayMutations(recordsById, mutations, queue.agentId);
+      // The overlay copies each edited record. Keeping an equal earlier copy spares its row a render.
+      for (const { recordId } of mutations) {
+        const previousRecord = content.recordsById.get(recordId);
+        if (previousRecord && isEqual(previousRecord, recordsById.get(recordId)))
+          recordsById.set(recordId, previousRecord);
+      }
       content = { records: [...recordsById.values()], recordsById };
       lastInputs = inputs;
     }
