@@ -1,13 +1,20 @@
 import { retryListingSyncContract, setListingStatusContract } from '@/domain/listings/contracts';
+import { viewReportSchema } from '@/domain/listings/views';
 
 import type { CloudFunctions, FunctionBuilders } from '../core/builders';
 import { requireOwnRecord } from '../core/records';
 import { PORTAL_RETRY_SCHEDULE, retryFailedSyncs, syncToPortal } from '../portal/portalSync';
 import { listingPortalTarget } from './listingPortalTarget';
 import { processListing } from './processListing';
+import { recordViews } from './recordViews';
 import { setListingStatus } from './setListingStatus';
 
-export function createListingFunctions({ buildCallable, buildJob, buildTrigger }: FunctionBuilders): CloudFunctions {
+export function createListingFunctions({
+  buildCallable,
+  buildJob,
+  buildTrigger,
+  buildWebhook,
+}: FunctionBuilders): CloudFunctions {
   return {
     processListing: buildTrigger('listings', processListing),
     setListingStatus: buildCallable(setListingStatusContract, setListingStatus),
@@ -16,6 +23,7 @@ export function createListingFunctions({ buildCallable, buildJob, buildTrigger }
       const ref = dependencies.db.doc(`listings/${listingId}`);
       await syncToPortal(dependencies, listingPortalTarget, ref, { isRetry: true });
     }),
+    portalViewsWebhook: buildWebhook('portal', viewReportSchema, recordViews),
     retryFailedListings: buildJob(PORTAL_RETRY_SCHEDULE, (dependencies) =>
       retryFailedSyncs(dependencies, listingPortalTarget),
     ),
