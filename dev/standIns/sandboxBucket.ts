@@ -5,6 +5,11 @@ import type { MediaBucket } from '@/functions/src/media/mediaBucket';
 
 import { getSandboxMediaUrl, getServiceUrl, type BackendAddress } from '../settings';
 
+async function sendDeleteRequest(url: string): Promise<void> {
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}`);
+}
+
 /** Gives the functions access to the sandbox's copies of uploaded files. */
 export function createSandboxBucket(address: BackendAddress): MediaBucket {
   function getOwnCopyUrl(agentId: string, url: string): string {
@@ -21,10 +26,10 @@ export function createSandboxBucket(address: BackendAddress): MediaBucket {
       return response.ok ? new Uint8Array(await response.arrayBuffer()).slice(0, maxBytes) : null;
     },
     async removeObject(agentId, url) {
-      await fetch(getOwnCopyUrl(agentId, url), { method: 'DELETE' });
+      await sendDeleteRequest(getOwnCopyUrl(agentId, url));
     },
     async removeAllObjects(agentId) {
-      await fetch(`${getServiceUrl(address, 'sandbox')}/media?agentId=${agentId}`, { method: 'DELETE' });
+      await sendDeleteRequest(`${getServiceUrl(address, 'sandbox')}/media?agentId=${agentId}`);
     },
   };
 }

@@ -8,8 +8,8 @@ import { addUploadRetries, type MediaFile, type MediaStore } from './mediaStore'
 export type PutFile = (uploadUrl: string, file: MediaFile, onProgress?: (progress: number) => void) => Promise<number>;
 
 /** Uploads straight to the bucket, through a URL that the server signed for this file's type and size. */
-export function createBucketMediaStore(firebase: Firebase, putFile: PutFile): MediaStore {
-  return addUploadRetries({
+export function createBucketMediaStore(firebase: Firebase, putFile: PutFile, retryDelaysMs?: number[]): MediaStore {
+  const store: MediaStore = {
     async upload(file, onProgress) {
       const { contentType, sizeBytes } = file;
       const { uploadUrl, url } = await callFunction(firebase, createUploadUrlContract, { contentType, sizeBytes });
@@ -20,5 +20,6 @@ export function createBucketMediaStore(firebase: Firebase, putFile: PutFile): Me
     async remove(url) {
       await callFunction(firebase, removeMediaContract, { url });
     },
-  });
+  };
+  return addUploadRetries(store, retryDelaysMs);
 }
