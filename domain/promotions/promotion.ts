@@ -12,6 +12,9 @@ export type PauseReason = 'agent' | 'lowBalance' | 'listingPaused';
 export type EndReason = 'agent' | 'endDate' | 'listingTraded' | 'listingRemoved';
 export type RankBand = 'top10' | 'other';
 
+/** The statuses from which a promotion becomes `active` without the agent resuming it. */
+export const RUNNING_PROMOTION_STATUSES: PromotionStatus[] = ['pending', 'active', 'exhausted'];
+
 /** The values that the agent sets. */
 export interface PromotionTerms {
   bidPerClickFen: number;

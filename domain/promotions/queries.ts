@@ -8,4 +8,12 @@ export const QUERIES = {
       ['status', 'in'],
     ],
   },
+  promotionsOfAgent: {
+    collection: 'promotions',
+    filters: [
+      ['agentId', '=='],
+      ['status', 'in'],
+    ],
+  },
+  promotionsByStatus: { collection: 'promotions', filters: [['status', 'in']] },
 } as const satisfies QueryDefinitions;

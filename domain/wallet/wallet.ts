@@ -1,3 +1,4 @@
+import type { PortalChannel, PromotionStatus } from '../promotions/promotion';
 import type { OwnedRecord } from '../record';
 
 /** Its id is the agent's id. */
@@ -10,15 +11,24 @@ export interface TopUp extends OwnedRecord {
   amountFen: number;
   status: 'pending' | 'paid' | 'failed';
   payRef: string | null;
+  /** The gateway's payment page. */
+  paymentUrl?: string;
+  /** Set when the payment arrived after the wallet was deleted. */
+  isRefundDue?: true;
   createdAt: number;
 }
 
-/** Its id is the hash of `portalClickId`. */
+export type NoChargeReason = Exclude<PromotionStatus, 'active'> | 'lowBalance' | 'unknownPromotion';
+
+/** Its id is the hash of `portalClickId`. A click on an unknown promotion has an empty `agentId` and `listingId`. */
 export interface ClickCharge extends OwnedRecord {
   promotionId: string;
   listingId: string;
   portalClickId: string;
-  channel: 'web' | 'mobileSite' | 'app';
+  channel: PortalChannel;
+  /** The time of receipt, which decides the day of the charge. */
   at: number;
   amountFen: number;
+  /** Set when `amountFen` is 0. */
+  noChargeReason?: NoChargeReason | null;
 }

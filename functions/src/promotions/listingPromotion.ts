@@ -1,9 +1,13 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { ListingStatus } from '@/domain/listings/listing';
+import { buildPlacement } from '@/domain/promotions/lifecycle';
 import { OPEN_PROMOTION_STATUSES, type Promotion } from '@/domain/promotions/promotion';
 import { QUERIES } from '@/domain/promotions/queries';
 
 import { queryRecords } from '../core/queries';
-import { addTimestamp, type ReadContext, type TransactionContext } from '../core/records';
+import { addTimestamp, readRecord, type ReadContext, type TransactionContext } from '../core/records';
+import { writePromotionChanges } from './promotionRecords';
 
 const CHANGES_BY_LISTING_STATUS: Partial<Record<ListingStatus, Partial<Promotion>>> = {
   paused: { status: 'paused', pauseReason: 'listingPaused' },
@@ -26,4 +30,14 @@ export async function stopListingPromotion(
   if (!changes) return;
   const promotion = await readOpenPromotion(context, listingId);
   if (promotion) context.transaction.update(context.db.doc(`promotions/${promotion.id}`), addTimestamp(changes));
+}
+
+/** Copies the listing's current placement to its open promotion, if it has one. */
+export function refreshPlacement(db: Firestore, listingId: string): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const context = { db, transaction };
+    const promotion = await readOpenPromotion(context, listingId);
+    const listing = promotion && (await readRecord(context, 'listings', listingId));
+    if (listing) writePromotionChanges(context, promotion, { ...promotion, placement: buildPlacement(listing) });
+  });
 }

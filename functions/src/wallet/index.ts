@@ -1,5 +1,12 @@
-import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { createTopUpContract, paymentResultSchema } from '@/domain/wallet/contracts';
 
-export function createWalletFunctions(_builders: FunctionBuilders): CloudFunctions {
-  return {};
+import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { createTopUp } from './createTopUp';
+import { recordPayment } from './recordPayment';
+
+export function createWalletFunctions({ buildCallable, buildWebhook }: FunctionBuilders): CloudFunctions {
+  return {
+    createTopUp: buildCallable(createTopUpContract, createTopUp),
+    paymentWebhook: buildWebhook('payments', paymentResultSchema, recordPayment),
+  };
 }

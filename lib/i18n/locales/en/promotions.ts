@@ -7,10 +7,16 @@ export const promotions = {
   promoteThisMessage: 'Bid for the top 10. Pay only for clicks.',
   chooseListing: 'Choose a listing',
   noneToPromote: 'Only published listings without a promotion appear here.',
-  emptyTitle: 'Put a listing in the top 10',
-  emptyMessage: 'You pay only when a buyer clicks, and never more than your daily budget.',
-  noEndedTitle: 'No ended promotions',
-  noEndedMessage: 'A promotion’s results stay here after it ends.',
+  empty: {
+    open: {
+      title: 'Put a listing in the top 10',
+      message: 'You pay only when a buyer clicks, and never more than your daily budget.',
+    },
+    ended: {
+      title: 'No ended promotions',
+      message: 'A promotion’s results stay here after it ends.',
+    },
+  },
   tabs: {
     open: 'Current',
     ended: 'Ended',
@@ -39,12 +45,12 @@ export const promotions = {
       refused: 'The portal refused this promotion. Nothing is being charged.',
     },
     paused: {
-      agent: 'Paused by hand. Nothing is being charged.',
+      agent: 'Paused manually. Nothing is being charged.',
       lowBalance: 'Paused because the balance ran too low.',
       listingPaused: 'Paused with its listing. You can resume it while the listing is published.',
     },
     ended: {
-      agent: 'Stopped by hand.',
+      agent: 'Stopped manually.',
       endDate: 'It reached its end date.',
       listingTraded: 'Ended because the listing was traded.',
       listingRemoved: 'Ended because the listing was deleted.',
@@ -69,7 +75,7 @@ export const promotions = {
   rank: {
     title: 'Estimated position in {{district}}',
     top10: 'Top 10',
-    other: 'Outside the top 10',
+    other: 'Not top 10',
     unknown: 'No estimate',
     loading: 'Estimating…',
     loadingMessage: 'Asking the portal for the current bids.',
@@ -136,4 +142,7 @@ export const promotions = {
     alreadyPromoted: 'This listing already has a promotion.',
     promotionEnded: 'This promotion has ended. Start a new one.',
   },
+  topUpToStart: 'Top up to start',
+  notPromoted: 'This listing isn’t promoted',
+  notPromotedMessage: 'An agent can promote a listing of their own while it is published.',
 };

@@ -10,10 +10,16 @@ export const promotions: Translation<typeof english> = {
   promoteThisMessage: '竞争前10位展示，按点击付费',
   chooseListing: '选择房源',
   noneToPromote: '这里只显示已发布且未在推广的房源。',
-  emptyTitle: '让房源排进前10',
-  emptyMessage: '客户点击才扣费，每日花费不会超过预算。',
-  noEndedTitle: '暂无已结束的推广',
-  noEndedMessage: '推广结束后，可以在这里查看效果。',
+  empty: {
+    open: {
+      title: '让房源排进前10',
+      message: '客户点击才扣费，每日花费不会超过预算。',
+    },
+    ended: {
+      title: '暂无已结束的推广',
+      message: '推广结束后，可以在这里查看效果。',
+    },
+  },
   tabs: {
     open: '进行中',
     ended: '已结束',
@@ -132,4 +138,7 @@ export const promotions: Translation<typeof english> = {
     alreadyPromoted: '这套房源已有推广。',
     promotionEnded: '该推广已结束，请重新发起。',
   },
+  topUpToStart: '充值后开始推广',
+  notPromoted: '这套房源未在推广',
+  notPromotedMessage: '经纪人可以推广自己已发布的房源。',
 };

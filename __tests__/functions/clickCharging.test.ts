@@ -1,0 +1,193 @@
+import { DAY_MS, getDayStartMs } from '@/domain/time';
+import { setListingStatus } from '@/functions/src/listings/setListingStatus';
+import { ClickProcessor } from '@/functions/src/promotions/clickProcessor';
+import { rollOverPromotions } from '@/functions/src/promotions/jobs';
+
+import { createIsolatedBackend } from '../support/backend';
+import { omitRecordFields } from '../support/builders';
+import { seedAdvertiser } from '../support/promotionBackend';
+import { buildClick, buildPromotion } from '../support/promotionBuilders';
+import { postWebhook } from '../support/sandbox';
+
+async function setUpCharging({ balanceFen = 10_000, ...promotionOverrides } = {}) {
+  const backend = createIsolatedBackend();
+  const advertiser = await seedAdvertiser(backend, { balanceFen });
+  const promotionId = await advertiser.seedPromotion(promotionOverrides);
+  const processor = new ClickProcessor(backend.dependencies);
+  return {
+    ...advertiser,
+    backend,
+    promotionId,
+    processor,
+    sendClick: (overrides = {}) => processor.processClicks([buildClick(promotionId, overrides)]),
+  };
+}
+
+function buildClicks(promotionId, clickCount) {
+  return Array.from({ length: clickCount }, () => buildClick(promotionId));
+}
+
+test('updates the wallet, the promotion and the statistics with one click', async () => {
+  const { backend, agentId, listingId, promotionId, sendClick, readBalanceFen, readPromotion } = await setUpCharging();
+
+  await sendClick();
+
+  const counters = { clicks: 1, spendFen: 200 };
+  expect(await readBalanceFen()).toBe(9800);
+  expect(await readPromotion(promotionId)).toMatchObject({ spentTodayFen: 200, spentTotalFen: 200, clickCount: 1 });
+  expect(await backend.readDocument(`listingStats/${listingId}`)).toMatchObject(counters);
+  expect(await backend.readDocument(`dailyStats/${agentId}_2027-01-09`)).toMatchObject(counters);
+});
+
+test('stops a batch of 500 clicks at the daily budget', async () => {
+  const { processor, promotionId } = await setUpCharging();
+
+  const counts = await processor.processClicks(buildClicks(promotionId, 500));
+
+  expect(counts).toEqual({ chargedCount: 5, unchargedCount: 495, duplicateCount: 0 });
+});
+
+test('charges each wallet of a mixed batch for its own clicks', async () => {
+  const { backend, processor, promotionId, readBalanceFen } = await setUpCharging();
+  const other = await seedAdvertiser(backend);
+
+  await processor.processClicks([...buildClicks(promotionId, 2), buildClick(await other.seedPromotion())]);
+
+  expect([await readBalanceFen(), await other.readBalanceFen()]).toEqual([9600, 9800]);
+});
+
+test('commits concurrent requests for one wallet together and charges their duplicate once', async () => {
+  const { backend, sendClick, readBalanceFen } = await setUpCharging();
+  await sendClick();
+  const transactionSpy = jest.spyOn(backend.db, 'runTransaction');
+
+  await Promise.all(Array.from({ length: 20 }, () => sendClick({ portalClickId: 'C-1' })));
+
+  expect(transactionSpy).toHaveBeenCalledTimes(1);
+  expect(await readBalanceFen()).toBe(9600);
+});
+
+test('stays within the budget when three instances receive overlapping batches', async () => {
+  const { backend, promotionId, readBalanceFen, listCharges } = await setUpCharging();
+  const clicks = buildClicks(promotionId, 8);
+
+  await Promise.all(
+    [0, 2, 4].map((offset) => new ClickProcessor(backend.dependencies).processClicks(clicks.slice(offset, offset + 4))),
+  );
+
+  expect(await readBalanceFen()).toBe(9000);
+  expect(await listCharges()).toHaveLength(8);
+});
+
+test('charges the redelivery of a click whose commit failed', async () => {
+  const { backend, sendClick } = await setUpCharging();
+  jest.spyOn(backend.db, 'runTransaction').mockRejectedValueOnce(new Error('UNAVAILABLE'));
+  await expect(sendClick({ portalClickId: 'C-1' })).rejects.toThrow('UNAVAILABLE');
+
+  expect(await sendClick({ portalClickId: 'C-1' })).toMatchObject({ chargedCount: 1 });
+});
+
+test.each(['missing', 'a/b', '..', '__name__', '推'.repeat(256)])(
+  'charges the rest of a batch with unknown promotion %#',
+  async (unknownId) => {
+    const { processor, promotionId } = await setUpCharging();
+
+    const counts = await processor.processClicks([
+      buildClick(unknownId),
+      buildClick(promotionId, { portalClickId: unknownId }),
+    ]);
+
+    expect(counts).toEqual({ chargedCount: 1, unchargedCount: 1, duplicateCount: 0 });
+  },
+);
+
+test('never charges the redelivery of an uncharged click', async () => {
+  const { backend, sendClick } = await setUpCharging({ status: 'exhausted', spentTodayFen: 1000 });
+  await sendClick({ portalClickId: 'C-1' });
+  backend.clock.nowMs += DAY_MS;
+
+  expect(await sendClick({ portalClickId: 'C-1' })).toMatchObject({ chargedCount: 0, duplicateCount: 1 });
+});
+
+test('pauses unclicked promotions too and sends one push when the balance falls below the bid', async () => {
+  const { backend, agentId, sendClick, seedPromotion, listPromotions } = await setUpCharging({ balanceFen: 300 });
+  await seedPromotion({ listingId: 'listing-2', bidPerClickFen: 50 });
+
+  await sendClick();
+  await sendClick();
+
+  expect((await listPromotions()).map(({ pauseReason }) => pauseReason)).toEqual(['lowBalance', 'lowBalance']);
+  expect(backend.pushService.messages).toMatchObject([{ agentId, url: '/wallet' }]);
+});
+
+test.each(['paused', 'traded', 'removed'])('charges nothing after the listing is %s', async (status) => {
+  const { backend, agent, listingId, sendClick } = await setUpCharging();
+
+  await setListingStatus(backend.dependencies, { listingId, status }, agent);
+
+  expect(await sendClick()).toMatchObject({ chargedCount: 0, unchargedCount: 1 });
+});
+
+test('charges to the stored spendDate when the clock of the instance is behind', async () => {
+  const { sendClick, listCharges } = await setUpCharging({ spendDate: '2027-01-10' });
+
+  await sendClick();
+
+  expect(await listCharges()).toMatchObject([{ at: getDayStartMs('2027-01-10') }]);
+});
+
+test.each([
+  ['an empty batch', 0, {}, /^clicks:/],
+  ['501 clicks', 501, {}, /^clicks:/],
+  ['a negative bid', 1, { bidPerClickFen: -200 }, /^clicks.0.bidPerClickFen:/],
+])('replies 400 to %s', async (_name, clickCount, overrides, errorPattern) => {
+  const clicks = buildClicks('missing', clickCount).map((click) => ({ ...click, clickedAt: new Date(), ...overrides }));
+
+  const reply = await postWebhook('portalClickWebhook', { clicks });
+
+  expect(reply).toEqual({ status: 400, body: { error: expect.stringMatching(errorPattern) } });
+});
+
+describe('rollOverPromotions', () => {
+  test.each([
+    ['2027-01-09T15:59:59Z', { status: 'exhausted', spentTodayFen: 1000 }],
+    ['2027-01-09T16:00:00Z', { status: 'active', spentTodayFen: 0 }],
+    ['2027-01-10T16:00:00Z', { status: 'ended', endReason: 'endDate' }],
+  ])('at %s leaves an exhausted promotion that ends on 10 January as %j', async (time, expected) => {
+    const { backend, promotionId, readPromotion } = await setUpCharging({
+      status: 'exhausted',
+      spentTodayFen: 1000,
+      endDate: '2027-01-10',
+    });
+    backend.clock.nowMs = Date.parse(time);
+
+    await rollOverPromotions(backend.dependencies);
+
+    expect(await readPromotion(promotionId)).toMatchObject(expected);
+  });
+
+  test('keeps the spend of clicks that arrived before a late run', async () => {
+    const { backend, promotionId, sendClick, readPromotion } = await setUpCharging({ spentTodayFen: 600 });
+    backend.clock.nowMs += DAY_MS;
+    await sendClick();
+
+    await rollOverPromotions(backend.dependencies);
+
+    expect(await readPromotion(promotionId)).toMatchObject({ spentTodayFen: 200 });
+  });
+
+  test('processes more promotions than one page holds', async () => {
+    const { db, dependencies, clock } = createIsolatedBackend();
+    const batch = db.batch();
+    for (let index = 0; index < 205; index++) {
+      const spendDate = index % 50 === 4 ? '2027-01-09' : '2027-01-10';
+      batch.set(db.doc(`promotions/${1000 + index}`), omitRecordFields(buildPromotion({ spendDate })));
+    }
+    await batch.commit();
+    clock.nowMs += DAY_MS;
+
+    await rollOverPromotions(dependencies);
+
+    expect((await db.collection('promotions').where('spendDate', '==', '2027-01-09').get()).size).toBe(0);
+  });
+});
