@@ -11,8 +11,9 @@ export function useSignOut(): () => Promise<void> {
   const unregisterDevice = useUnregisterDevice();
   return async () => {
     await unregisterDevice();
-    await notifications.setReminders([]);
     await account.eraseDeviceData();
     await endAuthSession(firebase);
+    // Erasing drafts changes the agenda, which schedules reminders again until the session has ended.
+    await notifications.setReminders([]);
   };
 }

@@ -1,0 +1,136 @@
+import { act, screen } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import { fillField, launchApp, pressControl } from '../support/app';
+import { backend } from '../support/backend';
+import { createDevice } from '../support/device';
+import { seedAdvertiser } from '../support/promotionBackend';
+import { buildClick } from '../support/promotionBuilders';
+import { postWebhook, SANDBOX_URL } from '../support/sandbox';
+import { waitUntil } from '../support/waitUntil';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(async () => ({ type: 'dismiss' })) }));
+
+/** Presses Pay or Decline on the gateway page that the app opened last. */
+async function submitPaymentPage(status) {
+  await screen.findByText('Waiting for your payment');
+  const [paymentUrl] = openAuthSessionAsync.mock.lastCall;
+  await fetch(`${SANDBOX_URL}/checkout/${paymentUrl.split('payRef=')[1]}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: `status=${status}`,
+  });
+}
+
+async function openTopUp() {
+  const advertiser = await seedAdvertiser(backend, { balanceFen: 100 });
+  return { ...advertiser, ...(await launchApp({ agentId: advertiser.agentId, url: '/wallet/top-up' })) };
+}
+
+function waitForDevices(agentId, deviceCount) {
+  return waitUntil(async () => {
+    const devices = await backend.listRecords('devices', agentId);
+    return devices.length === deviceCount && devices;
+  });
+}
+
+describe('top-up', () => {
+  test('credits a typed amount once the gateway reports the payment', async () => {
+    await openTopUp();
+
+    await fillField('Amount', '１，２００。５');
+    await pressControl('Pay ¥1,200.50');
+    await submitPaymentPage('paid');
+
+    expect(await screen.findByText('Top-up received')).toBeVisible();
+    expect(await screen.findByText('¥1,201.50')).toBeVisible();
+  });
+
+  test('shows a declined payment when the return link starts the app', async () => {
+    const { agentId, readBalanceFen } = await openTopUp();
+    await pressControl('¥500');
+    await pressControl('Pay ¥500.00');
+    await submitPaymentPage('failed');
+    const [, returnUrl] = openAuthSessionAsync.mock.lastCall;
+
+    await launchApp({ agentId, url: returnUrl.replace('menpai:/', '') });
+
+    expect(await screen.findByText('The payment didn’t go through')).toBeVisible();
+    expect(await readBalanceFen()).toBe(100);
+  });
+
+  test('resumes the promotions that a low balance paused in one tap', async () => {
+    const { seedPromotion, listPromotions } = await openTopUp();
+    await seedPromotion({ status: 'paused', pauseReason: 'lowBalance' });
+    await pressControl('Pay ¥200.00');
+    await submitPaymentPage('paid');
+
+    await pressControl('Resume it');
+
+    await screen.findByText('Your listing is being promoted');
+    expect(await listPromotions()).toMatchObject([{ status: 'active' }]);
+  });
+
+  test('rejects an amount above the limit', async () => {
+    await openTopUp();
+
+    await fillField('Amount', '50001');
+    await pressControl('Pay');
+
+    expect(await screen.findByText('Enter an amount from ¥1 to ¥50,000')).toBeVisible();
+  });
+
+  test('disables the payment while offline', async () => {
+    const { setOnline } = await openTopUp();
+    await screen.findByText('¥201.00');
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Pay ¥200.00' })).toBeDisabled();
+  });
+});
+
+test('pages through charges that share one timestamp without a gap or a repeat', async () => {
+  const { agentId, seedPromotion } = await seedAdvertiser(backend);
+  const promotionId = await seedPromotion({ dailyBudgetFen: 10_000 });
+  const clicks = Array.from({ length: 35 }, () => ({ ...buildClick(promotionId), clickedAt: new Date() }));
+  await postWebhook('portalClickWebhook', { clicks });
+  await launchApp({ agentId, url: '/wallet' });
+
+  await pressControl('Show earlier charges');
+
+  await waitUntil(() => !screen.queryByText('Show earlier charges'));
+  expect(screen.getByText('35 clicks · ¥70.00')).toBeVisible();
+});
+
+describe('push', () => {
+  test('opens the route of the notification that started the app', async () => {
+    const device = createDevice();
+    device.notifications.openUrl('/wallet');
+
+    await launchApp({ agentId: (await backend.seedAgent()).id, device });
+
+    expect(await screen.findByText('No charges yet')).toBeVisible();
+  });
+
+  test('opens the route of a notification tapped while the app runs', async () => {
+    const { device } = await launchApp({ agentId: (await backend.seedAgent()).id, url: '/wallet' });
+    await screen.findByText('No charges yet');
+
+    act(() => device.notifications.openUrl('/clients?tab=leads'));
+
+    expect(await screen.findByText(/Leads appear when buyers match your districts/)).toBeVisible();
+  });
+
+  test('asks for the permission after the first promotion and registers the token', async () => {
+    const { agentId, setupUrl } = await seedAdvertiser(backend);
+    const device = createDevice();
+    device.notifications.state.permission = 'undetermined';
+    await launchApp({ agentId, url: setupUrl, device });
+
+    await pressControl('Start promotion');
+    await pressControl('Turn on notifications');
+
+    expect(await waitForDevices(agentId, 1)).toMatchObject([{ token: device.notifications.state.deviceToken }]);
+  });
+});

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+
+import type { PromotionTerms } from '@/domain/promotions/promotion';
+import { termsFormSchema, toTermsFormValues, type TermsFormValues } from '@/domain/promotions/termsForm';
+
+type Form = UseFormReturn<TermsFormValues, unknown, PromotionTerms>;
+
+export interface TermsForm extends Pick<Form, 'control' | 'handleSubmit'> {
+  /** The parsed amounts. Each is undefined while its text is invalid. */
+  bidFen: number | undefined;
+  budgetFen: number | undefined;
+  endDate: string;
+  isBidEdited: boolean;
+  hasChanges: boolean;
+  setField: (name: keyof TermsFormValues, text: string) => void;
+}
+
+/** When `initialTerms` changes, the fields that the agent has not edited follow it. */
+export function useTermsForm(initialTerms: PromotionTerms): TermsForm {
+  const { control, handleSubmit, setValue, trigger } = useForm({
+    resolver: zodResolver(termsFormSchema),
+    mode: 'onTouched',
+    values: toTermsFormValues(initialTerms),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { dirtyFields } = useFormState({ control });
+  const [bidText, budgetText, endDate] = useWatch({ control, name: ['bidPerClickFen', 'dailyBudgetFen', 'endDate'] });
+  const bidFen = termsFormSchema.shape.bidPerClickFen.safeParse(bidText).data;
+  const budgetFen = termsFormSchema.shape.dailyBudgetFen.safeParse(budgetText).data;
+
+  return {
+    control,
+    handleSubmit,
+    bidFen,
+    budgetFen,
+    endDate,
+    isBidEdited: Boolean(dirtyFields.bidPerClickFen),
+    hasChanges:
+      bidFen !== initialTerms.bidPerClickFen ||
+      budgetFen !== initialTerms.dailyBudgetFen ||
+      endDate !== initialTerms.endDate,
+    setField(name, text) {
+      setValue(name, text, { shouldDirty: true });
+      // The budget's validity depends on the bid, so every field is validated.
+      void trigger();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getCostPerLeadFen } from '@/domain/promotions/results';
+import { sumCounters } from '@/domain/statistics/counters';
+import { useToday } from '@/hooks/useNow';
+import { useBalanceFen, useMonthStats } from '@/hooks/useWallet';
+import { formatFen, formatFenShort } from '@/lib/format/money';
+
+import { openTopUp } from '../promotion/routes';
+import { Button } from '../ui/Button';
+import { GradientCard } from '../ui/Card';
+import { Column, Divider, Row } from '../ui/Layout';
+import { StatRow } from '../ui/StatRow';
+import { Text } from '../ui/Text';
+
+export function BalanceCard(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const balanceFen = useBalanceFen();
+  const { data: dailyStats, status } = useMonthStats();
+  const monthTotals = sumCounters(dailyStats);
+  const todayTotals = sumCounters(dailyStats.filter(({ day }) => day === today));
+
+  function formatSpend(amountFen: number | null): string | null {
+    return status === 'ready' && amountFen !== null ? formatFenShort(amountFen) : null;
+  }
+
+  return (
+    <GradientCard>
+      <Row gap="md">
+        <Column fill>
+          <Text variant="secondary" color="onFillMuted">
+            {t('wallet.balance')}
+          </Text>
+          <Text variant="figure" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
+            {balanceFen === undefined ? '–' : formatFen(balanceFen)}
+          </Text>
+        </Column>
+        <Button size="small" variant="white" label={t('wallet.topUp')} onPress={openTopUp} />
+      </Row>
+      <Divider isOnFill />
+      <StatRow
+        isOnFill
+        stats={[
+          { label: t('wallet.spentToday'), value: formatSpend(todayTotals.spendFen) },
+          { label: t('wallet.spentThisMonth'), value: formatSpend(monthTotals.spendFen) },
+          {
+            label: t('promotions.costPerLead'),
+            value: formatSpend(getCostPerLeadFen(monthTotals.spendFen, monthTotals.leads)),
+          },
+        ]}
+      />
+    </GradientCard>
+  );
+}

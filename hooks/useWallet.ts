@@ -1,0 +1,92 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { Promotion } from '@/domain/promotions/promotion';
+import type { DailyStats } from '@/domain/statistics/counters';
+import { buildChargeHistory, type ChargeHistoryRow } from '@/domain/wallet/chargeHistory';
+import { QUERIES } from '@/domain/wallet/queries';
+import type { ClickCharge, TopUp } from '@/domain/wallet/wallet';
+import { fetchDocuments } from '@/lib/api/queries';
+import { useServices } from '@/lib/services/context';
+import { PERSISTED_QUERY } from '@/lib/stores/queryCache';
+
+import { useAccount } from './useAccount';
+import { useIsOnline } from './useConnection';
+import { useDailyStats } from './useDailyStats';
+import { useToday } from './useNow';
+import { usePromotions } from './usePromotions';
+import { useQueryResource } from './useQueryResource';
+import { useRecord, useRecords, type Resource } from './useRecords';
+
+const CHARGE_PAGE_SIZE = 30;
+
+interface ChargeHistory extends Resource<ChargeHistoryRow[]> {
+  hasNextPage: boolean;
+  isLoadingNextPage: boolean;
+  loadNextPage: () => void;
+}
+
+/** Returns undefined while the balance is unknown. */
+export function useBalanceFen(): number | undefined {
+  return useRecord('wallets', useAccount().agentId).data?.balanceFen;
+}
+
+/** Returns the daily statistics from the first day of the month to today. */
+export function useMonthStats(): Resource<DailyStats[]> {
+  const dayOfMonth = Number(useToday().slice(-2));
+  return useDailyStats(dayOfMonth);
+}
+
+export function useTopUps(): Resource<TopUp[]> {
+  const resource = useRecords('topUps');
+  return { ...resource, data: [...resource.data].sort((left, right) => right.createdAt - left.createdAt) };
+}
+
+/** Returns the promotions that a low balance paused, and those of them whose bid the balance now covers. */
+export function useLowBalancePromotions(): { paused: Promotion[]; resumable: Promotion[] } {
+  const balanceFen = useBalanceFen() ?? 0;
+  const paused = usePromotions().data.filter(({ pauseReason }) => pauseReason === 'lowBalance');
+  return { paused, resumable: paused.filter(({ bidPerClickFen }) => bidPerClickFen <= balanceFen) };
+}
+
+function getNextCursor(page: ClickCharge[]): unknown[] | undefined {
+  const lastCharge = page[CHARGE_PAGE_SIZE - 1];
+  return lastCharge && [lastCharge.at, lastCharge.id];
+}
+
+export function useChargeHistory(): ChargeHistory {
+  const { firebase } = useServices();
+  const { agentId } = useAccount();
+  const isOnline = useIsOnline();
+  const balanceFen = useBalanceFen();
+  const dailyStats = useMonthStats().data;
+  const { data, isError, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['clickCharges'],
+    meta: PERSISTED_QUERY,
+    initialPageParam: null as unknown[] | null,
+    getNextPageParam: getNextCursor,
+    queryFn: ({ pageParam }) =>
+      fetchDocuments<ClickCharge>(firebase, {
+        definition: QUERIES.chargesOfAgent,
+        values: [agentId],
+        limit: CHARGE_PAGE_SIZE,
+        startAfter: pageParam ?? undefined,
+      }),
+  });
+  const resource = useQueryResource({ data, isError, refetch });
+
+  // Every charge changes the mirrored balance, so the history stays current without a listener of its own.
+  useEffect(() => {
+    if (isOnline && balanceFen !== undefined) void refetch();
+  }, [balanceFen, isOnline, refetch]);
+
+  return {
+    ...resource,
+    data: buildChargeHistory(data?.pages.flat() ?? [], hasNextPage, dailyStats),
+    hasNextPage,
+    isLoadingNextPage: isFetchingNextPage,
+    loadNextPage() {
+      if (hasNextPage && isOnline) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}
