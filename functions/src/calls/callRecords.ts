@@ -1,0 +1,61 @@
+import type { Call, CallTarget } from '@/domain/calls/call';
+import type { Chat } from '@/domain/chats/chat';
+import { AppError } from '@/domain/errors';
+import { maskPhone } from '@/domain/phone';
+import type { FieldValues } from '@/domain/record';
+
+import { findChatClient } from '../chats/chatRecords';
+import { findClientIdByPhone, readPhone } from '../contacts/phones';
+import { buildDocument, readRecord, requireOwnRecord, type ReadContext } from '../core/records';
+
+/** The other party of a call. `phone` is the raw number. */
+export interface CallContact extends Pick<Call, 'agentId' | 'target' | 'clientId' | 'contactName'> {
+  phone: string;
+}
+
+/** Recognises a client by portal account, and otherwise by number. */
+export async function identifyChatContact(context: ReadContext, chat: Chat, phone: string): Promise<CallContact> {
+  let client = await findChatClient(context, chat);
+  const phoneOwnerId = !client && (await findClientIdByPhone(context, chat.agentId, phone));
+  if (phoneOwnerId) client = await readRecord(context, 'clients', phoneOwnerId);
+  return {
+    agentId: chat.agentId,
+    target: { collection: 'chats', recordId: chat.id },
+    clientId: client?.id ?? null,
+    contactName: client?.name ?? chat.displayName,
+    phone,
+  };
+}
+
+export async function requireOwnContact(
+  context: ReadContext,
+  target: CallTarget,
+  agentId: string,
+): Promise<CallContact> {
+  const { collection, recordId } = target;
+  const record = await requireOwnRecord(context, collection, recordId, agentId);
+  const phone = await readPhone(context, collection, recordId);
+  if (!phone) throw new AppError('noPhoneToCall', `${collection}/${recordId} has no phone`);
+
+  if ('displayName' in record) return identifyChatContact(context, record, phone);
+  return 'propertyOwnerName' in record
+    ? { agentId, target, phone, clientId: null, contactName: record.propertyOwnerName }
+    : { agentId, target, phone, clientId: record.id, contactName: record.name };
+}
+
+export function buildCallDocument(
+  { agentId, phone, ...contact }: CallContact,
+  direction: Call['direction'],
+  startedAt: number,
+): FieldValues {
+  return buildDocument<'calls'>(agentId, {
+    ...contact,
+    direction,
+    phoneMasked: maskPhone(phone),
+    status: 'ringing',
+    ringingParty: 'agent',
+    startedAt,
+    connectedAt: null,
+    durationSec: null,
+  });
+}
