@@ -1,4 +1,51 @@
 import type { Translation } from '../../translation';
 import type { calls as english } from '../en/calls';
 
-export const calls: Translation<typeof english> = { errors: {} };
+export const calls: Translation<typeof english> = {
+  title: '通话',
+  call: '拨打电话',
+  callName: '打给{{name}}',
+  callAgain: '重新拨打',
+  callBack: '回拨',
+  endCall: '挂断',
+  propertyOwner: '业主',
+  relayNotice: '本次通话经隐私号转接，双方都看不到对方的真实号码。',
+  inProgress: '正在与{{name}}通话',
+  returnToCall: '返回通话',
+  phases: {
+    ringingAgent: '正在呼叫你的手机',
+    ringingContact: '等待对方接听',
+    incoming: '来电中',
+    connected: '通话中',
+    ended: '通话结束',
+    cancelled: '已取消',
+    missed: '未接来电',
+    agentNoAnswer: '你未接听转接电话',
+    noAnswer: '对方未接听',
+    failed: '呼叫失败',
+  },
+  hints: {
+    ringingAgent: '请先接听来电，随后为你接通对方。',
+    ringingContact: '请不要挂断。',
+    incoming: '请在手机上接听。',
+    connected: '离开应用不影响通话。',
+    ended: '通话已自动记录。',
+    cancelled: '通话在接通前已结束。',
+    missed: '对方通过门户名片给你打了电话。',
+    agentNoAnswer: '请检查手机是否拦截了陌生来电。',
+    noAnswer: '可以稍后再试。',
+    failed: '转接服务未能接通，请重试。',
+  },
+  takeNote: '记笔记',
+  addNote: '写跟进',
+  noteTitle: '通话记录',
+  note: '沟通内容',
+  notePlaceholder: '这次聊了什么？',
+  ownerNoteHint: '将保存到这套房源的内部备注。',
+  emptyTitle: '还没有通话记录',
+  emptyMessage: '你打给客户、业主的电话，以及来自门户名片的来电，都会显示在这里。',
+  openClients: '查看客户',
+  errors: {
+    noPhoneToCall: '还没有电话号码，请先添加。',
+  },
+};
