@@ -1,6 +1,6 @@
 // Each parser returns null for an unknown value (empty, 暂无) and NaN for text that it cannot read.
 
-const UNKNOWN_PATTERN = /^(|-+|—+|\/|暂无(数据)?|未知|不详|待定|面议|n\/a|null|unknown)$/;
+const UNKNOWN_PATTERN = /^(|-+|—+|\/|暂无(数据)?|未知|不详|待定|面议|#?n\/a|nan|null|unknown)$/;
 const DECIMAL_PATTERN = /^[-+]?((\d{1,3}(,\d{3})+|\d+)(\.\d*)?|\.\d+)$/;
 const AREA_UNIT_PATTERN = /(平方米|平方|平米|平|m2|sqm)$/;
 const PRICE_PATTERN = /^(¥|rmb|cny)?([-\d.,]+)(亿|万|w|千|k|m)?(元|块|yuan|rmb)?(\/月|每月|\/mo|\/month)?$/;

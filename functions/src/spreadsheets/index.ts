@@ -1,5 +1,14 @@
-import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { importRecordsContract, previewImportContract } from '@/domain/spreadsheets/contracts';
 
-export function createSpreadsheetFunctions(_builders: FunctionBuilders): CloudFunctions {
-  return {};
+import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { importRecords } from './importRecords';
+import { previewImport } from './previewImport';
+
+const LIMITS = { memory: '1GiB', timeoutSeconds: 300 } as const;
+
+export function createSpreadsheetFunctions({ buildCallable }: FunctionBuilders): CloudFunctions {
+  return {
+    previewImport: buildCallable(previewImportContract, previewImport, LIMITS),
+    importRecords: buildCallable(importRecordsContract, importRecords, LIMITS),
+  };
 }
