@@ -1,4 +1,3 @@
-import type { AccountErrorCode } from './account/contracts';
 import type { AuthErrorCode } from './auth/contracts';
 import type { CallErrorCode } from './calls/contracts';
 import type { ChatErrorCode } from './chats/contracts';
@@ -39,7 +38,6 @@ export type ErrorCode =
   | RequestErrorCode
   | DeviceErrorCode
   | FieldErrorCode
-  | AccountErrorCode
   | AuthErrorCode
   | CallErrorCode
   | ChatErrorCode

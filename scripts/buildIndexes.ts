@@ -44,7 +44,7 @@ function buildIndex({ collection, isGroup, filters, orderBy = [] }: QueryDefinit
 
 /** Firestore indexes single fields automatically, except for collection group queries. */
 function buildGroupOverrides({ collection, filters }: QueryDefinition): FieldOverride[] {
-  const indexes = [{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }];
+  const indexes = ['COLLECTION', 'COLLECTION_GROUP'].map((queryScope) => ({ order: 'ASCENDING', queryScope }));
   return filters.map(([fieldPath]) => ({ collectionGroup: collection, fieldPath, indexes }));
 }
 

@@ -1,5 +1,21 @@
-import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { deleteAccountContract, requestDeletionCodeContract, retryCardSyncContract } from '@/domain/account/contracts';
 
-export function createAccountFunctions(_builders: FunctionBuilders): CloudFunctions {
-  return {};
+import type { CloudFunctions, FunctionBuilders } from '../core/builders';
+import { PORTAL_RETRY_SCHEDULE, retryFailedSyncs, syncToPortal } from '../portal/portalSync';
+import { cardPortalTarget } from './cardPortalTarget';
+import { deleteAccount, requestDeletionCode, resumeAccountDeletions } from './deleteAccount';
+
+export function createAccountFunctions({ buildCallable, buildJob, buildTrigger }: FunctionBuilders): CloudFunctions {
+  return {
+    syncAgentCard: buildTrigger('agents', (dependencies, { ref }) => syncToPortal(dependencies, cardPortalTarget, ref)),
+    retryCardSync: buildCallable(retryCardSyncContract, (dependencies, _input, agent) =>
+      syncToPortal(dependencies, cardPortalTarget, dependencies.db.doc(`agents/${agent.id}`), { isRetry: true }),
+    ),
+    retryFailedCards: buildJob(PORTAL_RETRY_SCHEDULE, (dependencies) =>
+      retryFailedSyncs(dependencies, cardPortalTarget),
+    ),
+    requestDeletionCode: buildCallable(requestDeletionCodeContract, requestDeletionCode),
+    deleteAccount: buildCallable(deleteAccountContract, deleteAccount, { timeoutSeconds: 540 }),
+    resumeAccountDeletions: buildJob('*/15 * * * *', resumeAccountDeletions),
+  };
 }

@@ -36,7 +36,7 @@ function hashPayload(payload: unknown): string {
   return hashId(text);
 }
 
-function toMicroseconds({ seconds, nanoseconds }: Timestamp): number {
+export function toMicroseconds({ seconds, nanoseconds }: Timestamp): number {
   return seconds * 1e6 + Math.floor(nanoseconds / 1e3);
 }
 

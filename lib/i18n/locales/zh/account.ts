@@ -1,4 +1,105 @@
 import type { Translation } from '../../translation';
 import type { account as english } from '../en/account';
 
-export const account: Translation<typeof english> = { errors: {} };
+export const account: Translation<typeof english> = {
+  roles: {
+    agent: '经纪人',
+    manager: '店长',
+  },
+  editProfile: '编辑资料',
+  dealsDone: '已成交',
+  contact: {
+    title: '允许客户联系我',
+    on: '门户名片上会显示电话和在线咨询',
+    off: '名片已隐藏电话和咨询，也不会收到新线索',
+  },
+  menu: {
+    wallet: '钱包',
+    store: '我的门店',
+    members_other: '{{count}}位经纪人',
+    noStore: '加入或创建',
+    sync: '数据同步',
+    drafts_other: '{{count}}项待同步',
+    upToDate: '已全部同步',
+    on: '已开启',
+    off: '未开启',
+  },
+  card: {
+    title: '个人名片',
+    agentPage: '经纪人主页',
+    listingPage: '房源详情页',
+    searchResult: '搜索结果页',
+    call: '电话',
+    chat: '咨询',
+    independent: '独立经纪人',
+    license: '从业信息卡 {{licenseNumber}}',
+    noLicense: '未填写从业信息卡号',
+    yourListing: '你发布的房源',
+    syncFailed: '最新名片还没有同步到门户。',
+    choosePhoto: '选择头像',
+    licenseNumber: '从业信息卡号',
+    introduction: '自我介绍',
+    introductionHint: '最多500字，其中的电话号码在门户上会被隐藏。',
+  },
+  settings: {
+    title: '设置',
+    language: '语言',
+    theme: '外观',
+    system: '跟随系统',
+    light: '浅色',
+    dark: '深色',
+    version: '版本',
+  },
+  signOut: {
+    title: '退出登录？',
+    message: '本机数据会被清除，重新登录后恢复。尚未保存的房源内容将丢失。',
+    withDrafts_other: '还有{{count}}项修改没有同步，现在退出将会丢失。',
+  },
+  notifications: {
+    title: '消息通知',
+    granted: '本机已允许门牌发送通知。',
+    notGranted: '本机未开启通知，新线索只会显示在线索列表中。',
+    allow: '开启',
+    kinds: {
+      leads: {
+        title: '线索',
+        message: '新线索及未认领提醒',
+      },
+      chats: {
+        title: '聊天',
+        message: '客户发来的消息',
+      },
+      calls: {
+        title: '未接来电',
+        message: '客户通过名片打来的电话',
+      },
+      wallet: {
+        title: '余额不足',
+        message: '推广因余额不足而暂停时',
+      },
+      agenda: {
+        title: '日程',
+        message: '带看、回访和交易节点提醒',
+      },
+      alerts: {
+        title: '数据监控',
+        message: '每天最多一条汇总',
+      },
+    },
+  },
+  deletion: {
+    title: '注销账号',
+    openDeals: '进行中的交易',
+    consequences: '注销后无法恢复',
+    portal: '从门户下架',
+    portalMessage: '推广全部结束，房源和名片全部下架。',
+    records: '数据全部删除',
+    recordsMessage: '包括房源、客源、聊天、照片、视频，以及进行中的交易。',
+    refund: '余额申请退款',
+    refundMessage: '仅保留匿名的收支记录。',
+    exportFirst: '先导出我的数据',
+    sendCode: '获取验证码并确认',
+    confirm: '确认注销',
+    done: '账号已注销',
+  },
+};

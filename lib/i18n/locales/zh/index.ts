@@ -27,7 +27,6 @@ import { sync } from './sync';
 import { wallet } from './wallet';
 
 const errors: Record<ErrorCode, string> = {
-  ...account.errors,
   ...auth.errors,
   ...calls.errors,
   ...chats.errors,

@@ -1,0 +1,135 @@
+import { MINUTE_MS } from '@/domain/time';
+import { deleteAccount, requestDeletionCode, resumeAccountDeletions } from '@/functions/src/account/deleteAccount';
+import { requestCode, verifyCode } from '@/functions/src/auth/signIn';
+import { setContactPhone } from '@/functions/src/contacts/setContactPhone';
+import { processListing } from '@/functions/src/listings/processListing';
+
+import { createIsolatedBackend } from '../support/backend';
+import { generatePhone } from '../support/builders';
+import { seedFullAccount } from '../support/fullAccount';
+import { listPartnerRequests, listUploadedFiles, readSignInCode, setFault } from '../support/sandbox';
+import { seedStore } from '../support/storeBuilders';
+import { uploadDemoFile } from '../support/studioBuilders';
+
+async function setUpAccount(overrides = {}) {
+  const backend = createIsolatedBackend();
+  const { dependencies, db } = backend;
+  const phone = generatePhone();
+  const agent = await backend.seedAgent({ phone, ...overrides });
+  const records = await seedFullAccount(backend, agent);
+  await setContactPhone(
+    dependencies,
+    { collection: 'clients', recordId: records.clients.id, phone: generatePhone() },
+    agent,
+  );
+  await processListing(dependencies, { ref: db.doc(`listings/${records.listings.id}`) });
+  await dependencies.auth.createUser({ uid: agent.id });
+  await uploadDemoFile(agent.id, 'kitchen-1.jpg');
+
+  async function confirmDeletion() {
+    await requestDeletionCode(dependencies, {}, agent);
+    await deleteAccount(dependencies, { code: await readSignInCode(phone) }, agent);
+  }
+
+  async function listDocuments() {
+    const queries = [...(await db.listCollections()), db.collectionGroup('followUps'), db.collectionGroup('messages')];
+    return (await Promise.all(queries.map((query) => query.get()))).flatMap(({ docs }) => docs);
+  }
+
+  return { ...backend, agent, phone, records, confirmDeletion, listDocuments };
+}
+
+describe('after an interruption and the resuming job', () => {
+  let account;
+
+  beforeAll(async () => {
+    account = await setUpAccount({ role: 'manager', storeId: 'store-1' });
+    await account.db.doc('stores/store-1').set({ name: 'Chen Jing Homes' });
+    jest.spyOn(account.db, 'listCollections').mockRejectedValueOnce(new Error('interrupted'));
+    await account.confirmDeletion();
+    expect(await account.listRecords('clients', account.agent.id)).toHaveLength(1);
+    await resumeAccountDeletions(account.dependencies);
+  });
+
+  test('only the tombstone, the ledger and hashed sign-in limits remain', async () => {
+    const collections = (await account.listDocuments()).map(({ ref }) => ref.parent.id);
+
+    expect(new Set(collections)).toEqual(
+      new Set(['agents', 'clickCharges', 'topUps', 'refundRequests', 'rateLimits', 'signInCodes']),
+    );
+  });
+
+  test("only the tombstone holds the agent's id", async () => {
+    const documents = (await account.listDocuments()).map((document) => document.data());
+
+    expect(documents.filter((fields) => JSON.stringify(fields).includes(account.agent.id))).toEqual([
+      { agentId: account.agent.id, isDeleted: true, updatedAt: expect.anything() },
+    ]);
+  });
+
+  test('no media remains', async () => {
+    expect(await listUploadedFiles(account.agent.id)).toEqual([]);
+  });
+
+  test('the Auth user is gone', async () => {
+    await expect(account.dependencies.auth.getUser(account.agent.id)).rejects.toMatchObject({
+      code: 'auth/user-not-found',
+    });
+  });
+
+  test('one refund request holds the balance', async () => {
+    const { docs } = await account.db.collection('refundRequests').get();
+
+    expect(docs.map((document) => document.get('amountFen'))).toEqual([9800]);
+  });
+
+  test('the portal has ended the promotion and withdrawn the listing and the card', async () => {
+    const { promotions, listings, agents } = account.records;
+
+    const requests = await Promise.all(
+      [promotions, listings, agents].map(async ({ id }) => (await listPartnerRequests(id)).at(-1)),
+    );
+
+    expect(requests).toMatchObject([{ body: { status: 'ended' } }, { method: 'DELETE' }, { method: 'DELETE' }]);
+  });
+});
+
+test('keeps the ended promotion and the Auth user until the portal confirms', async () => {
+  const { confirmDeletion, records, readDocument, dependencies, agent } = await setUpAccount();
+  await setFault({ partner: 'portal', mode: 'unreachable', match: records.promotions.id });
+
+  await confirmDeletion();
+
+  expect(await readDocument(`promotions/${records.promotions.id}`)).toMatchObject({ status: 'ended' });
+  expect(await dependencies.auth.getUser(agent.id)).toBeDefined();
+});
+
+test('deletes nothing for a wrong code', async () => {
+  const { dependencies, agent, readDocument } = await setUpAccount();
+  await requestDeletionCode(dependencies, {}, agent);
+
+  await expect(deleteAccount(dependencies, { code: 'wrong' }, agent)).rejects.toMatchObject({ code: 'wrongCode' });
+
+  expect(await readDocument(`agents/${agent.id}`)).toMatchObject({ name: agent.name });
+});
+
+test('requires a manager with members to hand over first', async () => {
+  const backend = createIsolatedBackend();
+  const { manager } = await seedStore(backend);
+
+  await expect(requestDeletionCode(backend.dependencies, {}, manager)).rejects.toMatchObject({
+    code: 'storeNeedsManager',
+  });
+});
+
+test('gives the number a new uid at its next sign-in', async () => {
+  const { confirmDeletion, dependencies, phone, clock, db, agent } = await setUpAccount();
+  await confirmDeletion();
+  clock.nowMs += MINUTE_MS;
+
+  await requestCode(dependencies, { phone }, { ipAddress: '192.0.2.1' });
+  await verifyCode(dependencies, { phone, code: await readSignInCode(phone) });
+
+  const [indexEntry] = (await db.collection('phoneIndex').get()).docs;
+  expect(indexEntry.get('agentId')).not.toBe(agent.id);
+});

@@ -1,0 +1,24 @@
+import * as z from 'zod/mini';
+
+import { maskPhonesInText } from '../phonesInText';
+import { buildTextSchema, citySchema, mediaUrlSchema } from '../schemas';
+import type { Agent } from './agent';
+import { nameSchema, serviceDistrictsSchema } from './contracts';
+
+export const cardFormSchema = z.object({
+  photoUrl: z.nullable(mediaUrlSchema),
+  name: nameSchema,
+  city: citySchema,
+  districts: serviceDistrictsSchema,
+  licenseNumber: buildTextSchema(40),
+  introduction: buildTextSchema(500),
+});
+
+/** What the portal shows of an agent. */
+export type AgentCard = z.output<typeof cardFormSchema> & Pick<Agent, 'storeName' | 'contactVisible'>;
+
+export function buildAgentCard(agent: Agent): AgentCard {
+  const { photoUrl, name, city, districts, licenseNumber, storeName, contactVisible } = agent;
+  const introduction = maskPhonesInText(agent.introduction).text;
+  return { photoUrl, name, city, districts, licenseNumber, introduction, storeName, contactVisible };
+}

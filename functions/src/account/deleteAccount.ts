@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import * as logger from 'firebase-functions/logger';
+
+import type { Agent } from '@/domain/agents/agent';
+import { QUERIES } from '@/domain/agents/queries';
+import { AppError } from '@/domain/errors';
+
+import { getPhoneIndexPath } from '../auth/signIn';
+import { redeemCode, sendCode } from '../auth/signInCodes';
+import { readPhone } from '../contacts/phones';
+import { queryRecords, readPages } from '../core/queries';
+import { buildTombstone, type ReadContext } from '../core/records';
+import type { Dependencies } from '../dependencies';
+import { leaveStore } from '../stores/changeMembership';
+import { eraseAccount, type AccountDeletion } from './eraseAccount';
+
+async function requireAgentPhone(context: ReadContext, agentId: string): Promise<string> {
+  const phone = await readPhone(context, 'agents', agentId);
+  if (!phone) throw new AppError('notAllowed', `agent (${agentId}) has no verified phone`);
+  return phone;
+}
+
+/** `leaveStore` enforces this. Checking it first spares the agent a code that they could not use. */
+async function assertStoreHandedOver(context: ReadContext, { role, storeId }: Agent): Promise<void> {
+  const members = role === 'manager' ? await queryRecords(context, QUERIES.storeMembers, [storeId], 2) : [];
+  if (members.length > 1) throw new AppError('storeNeedsManager', `store (${storeId}) has other members`);
+}
+
+/** A failure is only logged, because the deletion stays on record and `resumeAccountDeletions` continues it. */
+async function tryToEraseAccount(dependencies: Dependencies, agentId: string): Promise<void> {
+  await eraseAccount(dependencies, agentId).catch((error: unknown) => {
+    logger.warn(`Erasing account ${agentId} was interrupted: ${String(error)}`);
+  });
+}
+
+export async function requestDeletionCode(dependencies: Dependencies, _input: object, agent: Agent): Promise<void> {
+  await assertStoreHandedOver(dependencies, agent);
+  await sendCode(dependencies, await requireAgentPhone(dependencies, agent.id));
+}
+
+/** Ends all access and frees the phone number in one commit, then erases the account's data. */
+export async function deleteAccount(
+  dependencies: Dependencies,
+  { code }: { code: string },
+  { id: agentId }: Agent,
+): Promise<void> {
+  const { db, hashSecret } = dependencies;
+  const phone = await requireAgentPhone({ db }, agentId);
+  await redeemCode(dependencies, phone, code);
+
+  await leaveStore(dependencies, { id: agentId });
+  await db
+    .batch()
+    .set(db.doc(`agents/${agentId}`), buildTombstone(agentId))
+    .delete(db.doc(getPhoneIndexPath(hashSecret, phone)))
+    .create(db.doc(`accountDeletions/${agentId}`), { ledgerId: randomUUID() } satisfies AccountDeletion)
+    .commit();
+  await tryToEraseAccount(dependencies, agentId);
+}
+
+export async function resumeAccountDeletions(dependencies: Dependencies): Promise<void> {
+  for await (const page of readPages(dependencies.db.collection('accountDeletions'))) {
+    for (const { id } of page) await tryToEraseAccount(dependencies, id);
+  }
+}

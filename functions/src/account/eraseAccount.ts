@@ -1,0 +1,74 @@
+import { FieldValue, type DocumentReference, type Query, type WriteBatch } from 'firebase-admin/firestore';
+
+import { QUERIES } from '@/domain/account/queries';
+
+import { buildQuery, readPages } from '../core/queries';
+import { readDocument, readRecord } from '../core/records';
+import type { Dependencies } from '../dependencies';
+import { withdrawFromPortal } from './withdrawFromPortal';
+
+/** A server-only document that exists until the account is fully erased. Its id is the agent's id. */
+export interface AccountDeletion {
+  /** Replaces `agentId` on charges and top-ups. Nothing links it to the agent once this document is gone. */
+  ledgerId: string;
+}
+
+async function writeMatches(
+  query: Query,
+  addWrite: (batch: WriteBatch, ref: DocumentReference) => unknown,
+): Promise<void> {
+  for await (const page of readPages(query.select())) {
+    const batch = query.firestore.batch();
+    for (const { ref } of page) addWrite(batch, ref);
+    await batch.commit();
+  }
+}
+
+function closeWallet({ db, getNowMs }: Dependencies, agentId: string, ledgerId: string): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const amountFen = (await readRecord({ db, transaction }, 'wallets', agentId))?.balanceFen;
+    if (amountFen) transaction.create(db.doc(`refundRequests/${ledgerId}`), { amountFen, requestedAt: getNowMs() });
+    transaction.delete(db.doc(`wallets/${agentId}`));
+  });
+}
+
+async function anonymiseLedger({ db }: Dependencies, agentId: string, ledgerId: string): Promise<void> {
+  const changesByCollection = {
+    clickCharges: { agentId: ledgerId, listingId: '', promotionId: '' },
+    topUps: { agentId: ledgerId, paymentUrl: FieldValue.delete() },
+  };
+  for (const [collection, changes] of Object.entries(changesByCollection)) {
+    await writeMatches(db.collection(collection).where('agentId', '==', agentId), (batch, ref) =>
+      batch.update(ref, changes),
+    );
+  }
+}
+
+/** Searches every collection, so that a new one is erased without a change here. The agent's tombstone stays. */
+async function deleteOwnedDocuments({ db }: Dependencies, agentId: string): Promise<void> {
+  const collections = (await db.listCollections()).filter(({ id }) => id !== 'agents');
+  const queries = [
+    buildQuery(db, QUERIES.followUpsOfAgent, [agentId]),
+    buildQuery(db, QUERIES.messagesOfAgent, [agentId]),
+    ...collections.map((collection) => collection.where('agentId', '==', agentId)),
+  ];
+  for (const query of queries) await writeMatches(query, (batch, ref) => batch.delete(ref));
+}
+
+/** Every step can be repeated, so an interrupted run is resumed by running it again. */
+export async function eraseAccount(dependencies: Dependencies, agentId: string): Promise<void> {
+  const { db, auth, mediaBucket } = dependencies;
+  const deletionPath = `accountDeletions/${agentId}`;
+  const deletion = await readDocument<AccountDeletion>({ db }, deletionPath);
+  if (!deletion) return;
+
+  await withdrawFromPortal(dependencies, agentId);
+  await closeWallet(dependencies, agentId, deletion.ledgerId);
+  await anonymiseLedger(dependencies, agentId, deletion.ledgerId);
+  await deleteOwnedDocuments(dependencies, agentId);
+  await mediaBucket.removeAllObjects(agentId);
+  await auth.deleteUser(agentId).catch((error: { code?: string }) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
+  await db.doc(deletionPath).delete();
+}
