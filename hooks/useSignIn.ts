@@ -5,9 +5,8 @@ import { CODE_LENGTH, requestCodeContract, RESEND_INTERVAL_SECONDS } from '@/dom
 import { AppError } from '@/domain/errors';
 import { SECOND_MS } from '@/domain/time';
 import { signInWithCode } from '@/lib/api/auth';
+import { callFunction } from '@/lib/api/callables';
 import { useServices } from '@/lib/services/context';
-
-import { useCallable } from './useCallable';
 
 export interface CodeRequest {
   /** The last number that a code was sent to. */
@@ -15,34 +14,34 @@ export interface CodeRequest {
   /** Null while no code is on its way. */
   resendAtMs: number | null;
   isPending: boolean;
-  error: AppError | null;
+  error: unknown;
   sendCode: (phone: string) => void;
   changePhone: () => void;
 }
 
+/** Returns when the next code may be requested. `resendTooSoon` is no failure: the previous code is still valid. */
+export async function getResendTime(codeRequest: Promise<unknown>): Promise<number> {
+  const seconds = await codeRequest.then(
+    () => RESEND_INTERVAL_SECONDS,
+    (error: unknown) => {
+      if (error instanceof AppError && error.code === 'resendTooSoon') return Number(error.parameters.seconds);
+      throw error;
+    },
+  );
+  return Date.now() + seconds * SECOND_MS;
+}
+
 export function useCodeRequest(): CodeRequest {
-  const request = useCallable(requestCodeContract);
+  const { firebase } = useServices();
   const [phone, setPhone] = useState('');
   const [resendAtMs, setResendAtMs] = useState<number | null>(null);
-
-  function sendCode(targetPhone: string): void {
-    function awaitCode(resendSeconds: number): void {
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn(targetPhone: string) {
+      setResendAtMs(await getResendTime(callFunction(firebase, requestCodeContract, { phone: targetPhone })));
       setPhone(targetPhone);
-      setResendAtMs(Date.now() + resendSeconds * SECOND_MS);
-    }
-
-    request.mutate(
-      { phone: targetPhone },
-      {
-        onSuccess: () => awaitCode(RESEND_INTERVAL_SECONDS),
-        // The code that was sent moments ago is still valid, so the agent goes on to enter it.
-        onError: ({ code, parameters }) => code === 'resendTooSoon' && awaitCode(Number(parameters.seconds)),
-      },
-    );
-  }
-
-  const error = request.error?.code === 'resendTooSoon' ? null : request.error;
-  return { phone, resendAtMs, isPending: request.isPending, error, sendCode, changePhone: () => setResendAtMs(null) };
+    },
+  });
+  return { phone, resendAtMs, isPending, error, sendCode: mutate, changePhone: () => setResendAtMs(null) };
 }
 
 export function useVerifyCode(phone: string): UseMutationResult<void, AppError, string> {

@@ -1,6 +1,7 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { PushPermissionSheet } from '@/components/push/PushPermissionSheet';
 import { AppStack } from '@/components/shell/AppStack';
 import { BackgroundTasks } from '@/components/shell/BackgroundTasks';
 import { ConnectingScreen } from '@/components/shell/ConnectingScreen';
@@ -26,6 +27,7 @@ export default function WorkspaceLayout(): ReactNode {
     <SheetProvider>
       <AppStack />
       <BackgroundTasks />
+      <PushPermissionSheet />
     </SheetProvider>
   );
 }

@@ -9,10 +9,8 @@ import { SHANGHAI } from '@/domain/regions';
 import { useCallable } from '@/hooks/useCallable';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useLanguage } from '@/lib/i18n';
-import { translateFieldError } from '@/lib/i18n/errorMessages';
 
-import { CityField } from '../region/CityField';
-import { DistrictsField } from '../region/DistrictsField';
+import { ServiceAreaFields } from '../region/ServiceAreaFields';
 import { Button, TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
@@ -33,15 +31,10 @@ export function CreateProfileForm(): ReactNode {
     mode: 'onTouched',
     defaultValues: { name: '', city: SHANGHAI, districts: [], storeChoice: 'alone', invitationCode: '', storeName: '' },
   });
-  const city = useController({ control, name: 'city' }).field;
+  const city = useController({ control, name: 'city' });
   const districts = useController({ control, name: 'districts' });
   const storeChoice = useController({ control, name: 'storeChoice' }).field;
   const submitForm = handleSubmit((values) => creation.mutate({ ...values, language }));
-
-  function changeCity(newCity: string): void {
-    city.onChange(newCity);
-    districts.field.onChange([]);
-  }
 
   return (
     <Screen
@@ -64,15 +57,7 @@ export function CreateProfileForm(): ReactNode {
             hint={t('auth.nameHint')}
             autoComplete="name"
           />
-          <CityField city={city.value} onChange={changeCity} />
-          <DistrictsField
-            label={t('auth.districts')}
-            hint={t('auth.districtsHint')}
-            error={translateFieldError(t, districts.fieldState.error)}
-            city={city.value}
-            districts={districts.field.value}
-            onChange={districts.field.onChange}
-          />
+          <ServiceAreaFields city={city} districts={districts} />
         </Card>
         <Card>
           <SectionHeader title={t('auth.store')} />

@@ -5,11 +5,14 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { watchUid } from '@/lib/api/auth';
+import { endAuthSession, watchUid } from '@/lib/api/auth';
+import { i18n } from '@/lib/i18n';
 import { useServices } from '@/lib/services/context';
 import { buildPersistOptions, createQueryClient } from '@/lib/stores/queryCache';
 import { AccountContext } from '@/lib/stores/session';
 import { Account } from '@/lib/sync/account';
+
+import { showToast } from '../ui/Toast';
 
 /** Opens an `Account` for whoever is signed in, and keeps the query cache to that account. */
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
@@ -39,6 +42,18 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
       account.close();
     };
   }, [account, queryClient]);
+
+  useEffect(
+    () =>
+      account?.mirrors.getView('agents').store.subscribe((profiles, previousProfiles) => {
+        const isAccountDeleted = previousProfiles.records.length > 0 && profiles.records.length === 0;
+        if (!isAccountDeleted) return;
+        showToast(i18n.t('account.deletion.done'));
+        void services.notifications.setReminders([]);
+        void account.eraseDeviceData().finally(() => endAuthSession(services.firebase));
+      }),
+    [account, services],
+  );
 
   return (
     <AccountContext value={account}>

@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useAgendaReminders } from '@/hooks/useAgendaReminders';
+import { useThreadCacheCleanup } from '@/hooks/useChatThread';
 import { usePushNotifications } from '@/hooks/usePushNotifications';
+import { useScopedQueryEviction } from '@/hooks/useScopedQueries';
 import { useLanguage } from '@/lib/i18n';
 
 import { showErrorToast } from '../ui/Toast';
@@ -23,5 +25,7 @@ export function BackgroundTasks(): null {
   usePushLanguage();
   usePushNotifications();
   useAgendaReminders();
+  useThreadCacheCleanup();
+  useScopedQueryEviction();
   return null;
 }

@@ -1,6 +1,6 @@
 import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/callable';
@@ -17,7 +17,8 @@ export function createFirebase(options: FirebaseOptions, persistence: Persistenc
   return {
     app,
     auth: initializeAuth(app, { persistence }),
-    db: getFirestore(app),
+    // The default cache would keep a former colleague's or a signed-out account's documents for the next listener.
+    db: initializeFirestore(app, { localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }) }),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

@@ -1,13 +1,29 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
+import { UpNext } from '@/components/agenda/UpNext';
+import { FirstStepsCard } from '@/components/home/FirstStepsCard';
+import { HomeLayout } from '@/components/home/HomeLayout';
+import { Shortcuts } from '@/components/home/Shortcuts';
+import { TodayCard } from '@/components/home/TodayCard';
+import { AlertsCard } from '@/components/statistics/AlertsCard';
+import { WeekTrendCard } from '@/components/statistics/WeekTrendCard';
+import { useFirstSteps } from '@/hooks/useHome';
 
 export default function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { isDone, isVisible, isAccountEmpty } = useFirstSteps();
+
   return (
-    <Screen title={t('common.tabs.home')} isTab>
-      {null}
-    </Screen>
+    <HomeLayout>
+      {isAccountEmpty ? <FirstStepsCard isDone={isDone} /> : <TodayCard />}
+      <Shortcuts />
+      {!isAccountEmpty && (
+        <>
+          <UpNext />
+          {isVisible && <FirstStepsCard isDone={isDone} />}
+          {isDone.listing && <WeekTrendCard />}
+        </>
+      )}
+      <AlertsCard />
+    </HomeLayout>
   );
 }
