@@ -1,5 +1,7 @@
+import { UNUSED_MEDIA_RETENTION_MS } from '@/domain/media/retention';
 import { getTourId } from '@/domain/studio/vrTour';
 import { buildTombstone } from '@/functions/src/core/records';
+import { removeUnusedMedia } from '@/functions/src/media/unusedMedia';
 import { processTour } from '@/functions/src/studio/processTour';
 import { removeListingTour, retryTour, saveTour } from '@/functions/src/studio/tours';
 
@@ -8,7 +10,7 @@ import { buildListing } from '../support/builders';
 import { listPartnerRequests, listUploadedFiles, setFault } from '../support/sandbox';
 import { buildRoom, uploadDemoFile } from '../support/studioBuilders';
 
-const { dependencies, db, seedAgent, seedRecord, readDocument } = createIsolatedBackend();
+const { dependencies, db, clock, seedAgent, seedRecord, readDocument } = createIsolatedBackend();
 
 async function setUpTour(listingOverrides = {}) {
   const agent = await seedAgent();
@@ -113,11 +115,13 @@ test('unlinks the listing while a replaced panorama is unchecked', async () => {
   expect(await readLinkedTourId()).toBeNull();
 });
 
-test('removes the file of a replaced panorama', async () => {
+test('removes the file of a replaced panorama after the retention', async () => {
   const { agent, readyTour, saveKitchen, runTrigger } = await setUpReadyTour();
   const newUrl = await saveKitchen();
-
   await runTrigger(readyTour);
+
+  clock.nowMs += UNUSED_MEDIA_RETENTION_MS;
+  await removeUnusedMedia(dependencies);
 
   expect(await listUploadedFiles(agent.id)).toEqual([newUrl.split('/').at(-1)]);
 });

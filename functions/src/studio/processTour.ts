@@ -8,6 +8,7 @@ import { listTourFileUrls, type TourFailure, type VrTour } from '@/domain/studio
 import type { RecordChange } from '../core/builders';
 import { addTimestamp, readRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
+import { scheduleMediaChecks } from '../media/unusedMedia';
 import { syncToPortal } from '../portal/portalSync';
 import { tourPortalTarget } from './portalTargets';
 import { updateTourLink } from './tours';
@@ -56,16 +57,24 @@ async function checkTour(dependencies: Dependencies, tour: VrTour): Promise<void
   });
 }
 
-function unlinkDeletedTour({ db }: Dependencies, deletedTour: VrTour): Promise<void> {
-  return db.runTransaction(async (transaction) => {
+async function releaseDeletedTour({ db, mediaBucket }: Dependencies, deletedTour: VrTour): Promise<void> {
+  await db.runTransaction(async (transaction) => {
     const context = { db, transaction };
     const recreatedTour = await readRecord(context, 'vrTours', deletedTour.id);
     const listing = await readRecord(context, 'listings', deletedTour.listingId);
     if (listing) updateTourLink(context, listing, recreatedTour?.status);
   });
+  await Promise.all(listTourFileUrls(deletedTour).map((url) => mediaBucket.removeObject(deletedTour.agentId, url)));
 }
 
-/** Checks a tour that is processing, removes the files that the write dropped, and updates the portal. */
+/** Leaves the removal to `removeUnusedMedia`, because an unsent draft on another phone may still use the files. */
+function releaseReplacedFiles(dependencies: Dependencies, previousTour: VrTour, tour: VrTour): Promise<void> {
+  const currentUrls = listTourFileUrls(tour);
+  const replacedUrls = listTourFileUrls(previousTour).filter((url) => !currentUrls.includes(url));
+  return scheduleMediaChecks(dependencies, tour.agentId, replacedUrls, tour.updatedAt);
+}
+
+/** Checks a tour that is processing, releases the files that the write dropped, and updates the portal. */
 export async function processTour(
   dependencies: Dependencies,
   { ref, before }: Pick<RecordChange<VrTour>, 'ref' | 'before'>,
@@ -74,10 +83,7 @@ export async function processTour(
   if (tour?.status === 'processing') await checkTour(dependencies, tour);
 
   if (before && !before.isDeleted) {
-    if (!tour) await unlinkDeletedTour(dependencies, before);
-    const currentUrls = listTourFileUrls(tour);
-    const droppedUrls = listTourFileUrls(before).filter((url) => !currentUrls.includes(url));
-    await Promise.all(droppedUrls.map((url) => dependencies.mediaBucket.removeObject(before.agentId, url)));
+    await (tour ? releaseReplacedFiles(dependencies, before, tour) : releaseDeletedTour(dependencies, before));
   }
   await syncToPortal(dependencies, tourPortalTarget, ref);
 }
