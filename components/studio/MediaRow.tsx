@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
-import { useUploadProgress } from '@/hooks/useUploadProgress';
+import { useCombinedUpload } from '@/hooks/useUploads';
 
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Photo } from '../ui/Photo';
@@ -15,7 +15,7 @@ interface MediaRowProps extends ListRowProps {
 
 /** A row for a video or a tour, with the state of its uploads beneath it. */
 export function MediaRow({ thumbnailUrl, fileUrls, ...row }: MediaRowProps): ReactNode {
-  const { status } = useUploadProgress(fileUrls);
+  const { status } = useCombinedUpload(fileUrls);
   return (
     <View style={status !== 'uploaded' && styles.withUploadStatus}>
       <ListRow leading={<Photo uri={thumbnailUrl} style={styles.thumbnail} />} {...row} />

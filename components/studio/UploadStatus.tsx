@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/useConnection';
-import { useUploadProgress } from '@/hooks/useUploadProgress';
+import { useRetryUploads } from '@/hooks/useRetryUploads';
+import { useCombinedUpload } from '@/hooks/useUploads';
 
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -13,17 +14,18 @@ import { Text } from '../ui/Text';
 export function UploadStatus({ uris }: { uris: string[] }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { status, percent, retryUploads } = useUploadProgress(uris);
+  const retryUploads = useRetryUploads();
+  const { status, progress } = useCombinedUpload(uris);
   if (status === 'uploaded') return null;
   if (status === 'failed') {
-    const action = { label: t('common.retry'), onPress: retryUploads };
+    const action = { label: t('common.retry'), onPress: () => retryUploads(uris) };
     return <Notice tone="error" icon="cloudAlert" message={t('studio.uploadFailed')} action={action} />;
   }
   return (
     <Column gap="xs">
-      <ProgressBar progress={percent / 100} />
+      <ProgressBar progress={progress} />
       <Text variant="caption" color="tertiary">
-        {isOnline ? t('studio.uploading', { percent }) : t('studio.uploadWaiting')}
+        {isOnline ? t('studio.uploading', { percent: Math.floor(progress * 100) }) : t('studio.uploadWaiting')}
       </Text>
     </Column>
   );

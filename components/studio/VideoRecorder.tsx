@@ -21,6 +21,7 @@ import { Screen, ScrollBody } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
 import { Touchable } from '../ui/Touchable';
 import { useAction, type Action } from '../ui/useAction';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { MediaBackButton, MediaLoadingScreen, MediaScreen, MediaSpinner } from './MediaScreen';
 
 /** A recording of the maximum duration stays under the size limit at this rate. iOS applies it only with a codec. */
@@ -54,13 +55,15 @@ function Viewfinder({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [startedAt, setStartedAt] = useState<number | null>(null);
   const isRecording = startedAt !== null;
+  useDiscardGuard(isRecording);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const { runAction: startRecording, isPending } = useAction(async () => {
     playSelectionHaptic();
     setStartedAt(Date.now());
     const file = await cameraRef.current?.recordAsync(RECORDING_OPTIONS).finally(() => setStartedAt(null));
-    if (file) await onRecorded(file);
+    // Leaving the screen also ends the recording, and then the file is discarded.
+    if (file && cameraRef.current) await onRecorded(file);
   });
 
   const topBar = (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '@/constants/tokens';
 import { getCoverUrl, type Listing } from '@/domain/listings/listing';
 import { listVideoFileUrls } from '@/domain/studio/video';
-import { useUploadProgress } from '@/hooks/useUploadProgress';
+import { useCombinedUpload } from '@/hooks/useUploads';
 import { formatTimer } from '@/lib/format/dates';
 import { formatListingName } from '@/lib/format/listing';
 import { useLanguage } from '@/lib/i18n';
@@ -22,7 +22,7 @@ import { Touchable } from '../ui/Touchable';
 function VideoTile({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const name = formatListingName(listing, useLanguage());
-  const { status, percent } = useUploadProgress(listVideoFileUrls(listing));
+  const { status, progress } = useCombinedUpload(listVideoFileUrls(listing));
 
   return (
     <Touchable
@@ -34,7 +34,7 @@ function VideoTile({ listing }: { listing: Listing }): ReactNode {
         <Column gap="xs" align="flex-start" justify="flex-end" style={styles.badges}>
           <ColleagueBadge record={listing} />
           {status === 'uploading' ? (
-            <Badge tone="info" icon="cloudUpload" label={`${percent}%`} />
+            <Badge tone="info" icon="cloudUpload" label={`${Math.floor(progress * 100)}%`} />
           ) : (
             <DraftBadge collection="listings" recordId={listing.id} />
           )}

@@ -22,7 +22,7 @@ const ROOMS_BY_LISTING = {
 };
 const HOTSPOTS: Hotspot[] = [
   { roomId: LIVING_ROOM.id, targetRoomId: BEDROOM.id, yaw: 115, pitch: -5 },
-  { roomId: LIVING_ROOM.id, targetRoomId: KITCHEN.id, yaw: 16, pitch: 2 },
+  { roomId: LIVING_ROOM.id, targetRoomId: KITCHEN.id, yaw: -24, pitch: -2 },
   { roomId: BEDROOM.id, targetRoomId: LIVING_ROOM.id, yaw: 106, pitch: -7 },
   { roomId: KITCHEN.id, targetRoomId: LIVING_ROOM.id, yaw: 105, pitch: -9 },
 ];

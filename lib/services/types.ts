@@ -40,6 +40,8 @@ export interface Notifications {
   requestPermission(): Promise<PermissionStatus>;
   /** Returns null on a phone without a push service. */
   getDeviceToken(): Promise<string | null>;
+  /** Invalidates the token on the device and clears the delivered notifications. */
+  revokeDeviceToken(): Promise<void>;
   /** Replaces every scheduled local notification. */
   setReminders(reminders: Reminder[]): Promise<void>;
   /** Reports the route of each tapped notification, including the one that launched the app. */

@@ -12,7 +12,7 @@ const PAGE_STYLESHEET = `
 html, body, #viewer { height: 100%; margin: 0; overflow: hidden; background: ${backdrop}; touch-action: none; }
 .pnlm-load-box, .pnlm-error-msg, .pnlm-about-msg { display: none !important; }
 .door button {
-  display: grid; justify-items: center; gap: 10px; min-width: 56px; padding: 8px; border: 0; background: none;
+  position: relative; display: grid; padding: 12px; border: 0; background: none;
   color: ${onFill}; font: 600 13px/18px system-ui, sans-serif; -webkit-tap-highlight-color: transparent;
 }
 .door button:active { opacity: 0.65; }
@@ -21,6 +21,7 @@ html, body, #viewer { height: 100%; margin: 0; overflow: hidden; background: ${b
   background: ${brandFill}; box-shadow: 0 0 0 7px ${glass}, 0 1px 8px ${scrim};
 }
 .door span {
+  position: absolute; top: 100%; left: 50%; transform: translateX(-50%);
   max-width: 140px; padding: 4px 10px; border-radius: 13px; background: ${scrim};
   overflow: hidden; text-overflow: ellipsis; white-space: nowrap;
 }`;
@@ -66,6 +67,8 @@ const commands = {
       haov: horizontalDegrees, vaov: verticalDegrees, minYaw: -horizontalDegrees / 2, maxYaw: horizontalDegrees / 2,
       ...(verticalDegrees < 180 && {
         minPitch: -verticalDegrees / 2, maxPitch: verticalDegrees / 2, avoidShowingBackground: true,
+        // pannellum applies avoidShowingBackground only after the first frame.
+        hfov: (verticalDegrees * innerWidth) / innerHeight,
       }),
     });
     viewer.on('error', () => postEvent({ type: 'failed' }));
