@@ -11,7 +11,7 @@ import {
 } from '@/__tests__/support/studioBuilders';
 
 import { fillField, getControl, getText, openApp, pickDemoFiles } from '../support/preview';
-import { addDoor, getHotspot, seedOwnListing, waitForPanorama } from '../support/studio';
+import { addDoor, getHotspot, pickSweepPanorama, seedOwnListing, waitForPanorama } from '../support/studio';
 
 const MARKUP_NAME = '<img src=x> Kitchen';
 
@@ -46,6 +46,33 @@ test('builds a tour from three panoramas and moves between rooms by hotspot', as
   }
   await waitForPanorama(page);
   expect(viewerRequests).toEqual([]);
+});
+
+test('accepts a sweep panorama', async ({ page }) => {
+  const { id, agentId } = await seedOwnListing();
+  await openApp(page, { agentId, url: `/studio/tour-editor?listingId=${id}` });
+
+  await pickSweepPanorama(page, 'Add panoramas');
+  await getControl(page, 'Save tour').click();
+
+  await expect.poll(async () => (await backend.listRecords('vrTours', agentId))[0]?.status).toBe('ready');
+});
+
+test('turns the view on a drag without adding a door', async ({ page }) => {
+  const { listingId, agentId } = await backend.seedRecord('vrTours', buildTour(await seedOwnListing()));
+  await openApp(page, { agentId, url: `/studio/tour-editor?listingId=${listingId}` });
+  await getControl(page, 'Doors', 'tab').click();
+  const readHotspotX = async () => (await getHotspot(page, 'Kitchen').boundingBox()).x;
+  const initialX = await readHotspotX();
+
+  await page.mouse.move(200, 300);
+  await page.mouse.down();
+  await page.mouse.move(120, 300, { steps: 4 });
+  await expect.poll(readHotspotX).toBeLessThan(initialX - 40);
+  await page.mouse.up();
+
+  await getControl(page, 'Kitchen', 'tab').click();
+  await expect(getText(page, 'Where does this door lead?')).toBeHidden();
 });
 
 test('shows the error state for a panorama that cannot be decoded', async ({ page }) => {
