@@ -14,7 +14,7 @@
           && deal.commission != null && isOptionalInteger(deal.commission, 0, 1200000000000)
           && isOptionalInteger(deal.deposit, 0, 100000000000)
           && (deal.commissionPercent == null || (deal.commissionPercent >= 0 && deal.commissionPercent <= 1200))
-          && deal.hasLoan in [false, deal.kind == 'sale'];
+          && (deal.hasLoan == false || (deal.hasLoan == true && deal.kind == 'sale'));
       }
 
       function hasValidBookkeeping(deal) {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Estimate } from '@/domain/calculator/estimate';
-import { listCostLines } from '@/lib/format/estimate';
+import { formatTotalCashLabel, listCostLines } from '@/lib/format/estimate';
 import { formatFenShort } from '@/lib/format/money';
 import { useLanguage } from '@/lib/i18n';
 
@@ -32,6 +32,14 @@ export function CostBreakdown({ estimate }: { estimate: Estimate }): ReactNode {
             }
           />
         ))}
+        <ListRow
+          title={formatTotalCashLabel(estimate.purchase.isStandardDwelling, language)}
+          trailing={
+            <Text variant="section" color="brand">
+              {formatFenShort(estimate.totalCashFen)}
+            </Text>
+          }
+        />
       </RowGroup>
       {hasSellerTaxes && (
         <Text variant="caption" color="tertiary">

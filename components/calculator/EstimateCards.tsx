@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Estimate } from '@/domain/calculator/estimate';
+import { formatTotalCashLabel } from '@/lib/format/estimate';
 import { formatAmount, formatFen, formatFenShort } from '@/lib/format/money';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
@@ -66,7 +67,7 @@ export function CashCard({ estimate, subject }: EstimateCardProps): ReactNode {
   return (
     <ResultCard
       subject={subject}
-      label={t(hasTaxes ? 'calculator.totalCash' : 'calculator.totalCashBeforeTaxes')}
+      label={formatTotalCashLabel(hasTaxes, language)}
       amountFen={estimate?.totalCashFen}
       note={
         estimate

@@ -6,7 +6,7 @@ import { LOAN_TYPES, type LoanType } from '@/domain/calculator/estimate';
 import { REPAYMENT_METHODS } from '@/domain/calculator/mortgage';
 import { isFieldVisible, MAX_YEAR_COUNT } from '@/domain/calculator/purchaseForm';
 import { FEN_PER_YUAN } from '@/domain/parsing/numbers';
-import { formatAmount } from '@/lib/format/money';
+import { formatAmount, formatFen } from '@/lib/format/money';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
 
@@ -23,6 +23,9 @@ function LoanTerms({ form, loanType }: { form: PurchaseForm; loanType: LoanType 
   const language = useLanguage();
   const { control, estimate } = form;
   const method = useController({ control, name: 'method' }).field;
+  // The result card is out of view when the agent compares the two methods.
+  const paymentHint =
+    estimate?.mortgage && `${t(`calculator.payment.${method.value}`)} ${formatFen(estimate.mortgage.firstPaymentFen)}`;
   const loanParts = estimate?.loans.map(
     ({ lender, amount }) => `${t(`calculator.lenders.${lender}`)} ${formatAmount(amount, language)}`,
   );
@@ -70,7 +73,10 @@ function LoanTerms({ form, loanType }: { form: PurchaseForm; loanType: LoanType 
           <NumberField form={form} name="providentRatePercent" label={t('calculator.providentRate')} suffix="%" fill />
         )}
       </Row>
-      <Field label={t('calculator.method')} hint={t(`calculator.methodHints.${method.value}`)}>
+      <Field
+        label={t('calculator.method')}
+        hint={joinFacts([t(`calculator.methodHints.${method.value}`), paymentHint])}
+      >
         <SegmentedControl
           options={REPAYMENT_METHODS.map((value) => ({ value, label: t(`calculator.methods.${value}`) }))}
           value={method.value}

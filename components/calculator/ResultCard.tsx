@@ -29,7 +29,7 @@ function formatResult(amountFen: number | undefined): string {
 
 function LegendRow({ slice }: { slice: DonutSlice }): ReactNode {
   return (
-    <Row gap="sm" justify="space-between" wrap accessible style={styles.legendRow}>
+    <Row gap="xxs" justify="space-between" wrap accessible>
       <Row gap="sm">
         <View style={[styles.dot, { backgroundColor: slice.color }]} />
         <Text variant="secondary" color="onFill">
@@ -80,6 +80,5 @@ export function ResultCard({ label, amountFen, note, subject, slices, children }
 
 const styles = StyleSheet.create({
   subject: { maxWidth: '50%' },
-  legendRow: { rowGap: 0 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

@@ -31,7 +31,7 @@ export function DealDetails({ deal, isEditable }: { deal: Deal; isEditable: bool
           onPress={client && (() => router.push(`/clients/${client.id}`))}
         />
         <ListRow
-          icon="receipt"
+          icon="wallet"
           title={t('deals.fields.deposit')}
           value={deal.deposit === null ? t('deals.notSet') : formatAmount(deal.deposit, language)}
         />

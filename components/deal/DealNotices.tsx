@@ -11,9 +11,8 @@ import { formatPrice } from '@/lib/format/money';
 import { useLanguage } from '@/lib/i18n';
 import { translateErrorCode } from '@/lib/i18n/errorMessages';
 
-import { Avatar } from '../ui/Avatar';
 import { RowGroup } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
+import { IconTile, ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { useDealParties } from './useDealParties';
 import { useDealPromotion } from './useDealPromotion';
@@ -77,7 +76,7 @@ function CompetingDealRow({ deal }: { deal: Deal }): ReactNode {
 
   return (
     <ListRow
-      leading={<Avatar name={clientName} size={36} />}
+      leading={<IconTile icon="handshake" tone="warning" />}
       title={clientName}
       subtitle={formatPrice(deal.price, deal.kind, language)}
       value={t(`deals.stages.${deal.stage}`)}

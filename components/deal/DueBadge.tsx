@@ -15,5 +15,6 @@ export function DueBadge({ date, today }: { date: DealDate; today: Day }): React
 
   if (dayCount < 0) return <Badge tone="error" icon="triangleAlert" label={t('deals.overdue', { count: -dayCount })} />;
   if (dayCount > UPCOMING_DAY_COUNT && today < date.reminderDay) return null;
-  return <Badge tone="warning" label={dayCount === 0 ? t('common.today') : t('deals.dueIn', { count: dayCount })} />;
+  const nearbyLabel = [t('common.today'), t('common.tomorrow')][dayCount];
+  return <Badge tone="warning" label={nearbyLabel ?? t('deals.dueIn', { dayCount })} />;
 }

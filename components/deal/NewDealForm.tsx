@@ -102,6 +102,9 @@ export function NewDealForm({ listings, initialListingId, initialClientId }: New
           <Notice tone="info" message={t('deals.competing.open', { count: openDeals.length })} />
         )}
         <TermsFields form={form} />
+        {promotion.availableAction === 'pause' && (
+          <Notice tone="accent" icon="megaphone" message={t('deals.promotion.pause.notice')} />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { setPromotionStatusContract } from '@/domain/promotions/contracts';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useConnection';
-import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useOpenPromotion } from '@/hooks/usePromotions';
+import { useRecord } from '@/hooks/useRecords';
+import { useIsOwner } from '@/hooks/useScope';
 
 import { useConfirm } from '../ui/SheetProvider';
 import { showToast } from '../ui/Toast';
@@ -24,11 +26,10 @@ export function useDealPromotion(listingId: string | undefined): DealPromotion {
   const confirmAction = useConfirm();
   const statusChange = useCallable(setPromotionStatusContract);
   const isPublished = useRecord('listings', listingId).data?.status === 'published';
-  const promotion = useRecords('promotions').data.find(
-    (candidate) => isPublished && candidate.listingId === listingId && candidate.status !== 'ended',
-  );
+  const promotion = useOpenPromotion(listingId).data;
+  const isOwner = useIsOwner(promotion);
   const toggleAction = promotion?.status === 'paused' ? 'resume' : 'pause';
-  const availableAction = promotion ? toggleAction : null;
+  const availableAction = isOwner && isPublished ? toggleAction : null;
 
   async function runAction(action: PromotionAction): Promise<void> {
     if (!promotion) return;

@@ -32,7 +32,7 @@ export function CoverPoster({ content, photos }: PosterProps): ReactNode {
       </Gradient>
       <LinearGradient colors={BODY_COLORS} style={styles.body}>
         <Column gap="xxs">
-          <Row align="baseline" wrap style={styles.prices}>
+          <Row gap="sm" align="baseline" wrap>
             <PosterText variant="figure" style={styles.price} adjustsFontSizeToFit>
               {content.price}
             </PosterText>
@@ -54,10 +54,9 @@ export function CoverPoster({ content, photos }: PosterProps): ReactNode {
 
 const styles = StyleSheet.create({
   poster: { backgroundColor: BACKGROUND_COLOR },
-  cover: { aspectRatio: 1.15, justifyContent: 'flex-end' },
+  cover: { aspectRatio: 1.08, justifyContent: 'flex-end' },
   heading: { paddingHorizontal: spacing.lg, paddingTop: 72 },
   // The overlap hides the seam that a fractional photo height would leave.
   body: { gap: spacing.md, marginTop: -1, padding: spacing.lg, paddingTop: spacing.sm },
-  prices: { columnGap: spacing.sm },
   price: { color: palettes.dark.accent },
 });

@@ -15,7 +15,9 @@ import {
   type PosterProps,
 } from './parts';
 
-/** A mosaic of photos on white, above the facts and the agent's card. */
+const MAX_TAG_COUNT = 4;
+
+/** A grid of photos on white, above the facts and the agent's card. */
 export function GalleryPoster({ content, photos }: PosterProps): ReactNode {
   const [coverUrl, ...otherUrls] = photos.urls;
   return (
@@ -57,7 +59,7 @@ export function GalleryPoster({ content, photos }: PosterProps): ReactNode {
         </PosterText>
         <PosterFacts facts={content.facts} />
         <Row gap="xs" wrap>
-          {content.tags.map((tag) => (
+          {content.tags.slice(0, MAX_TAG_COUNT).map((tag) => (
             <View key={tag} style={styles.tag}>
               <PosterText variant="caption" color="brand">
                 {tag}

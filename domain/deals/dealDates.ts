@@ -14,22 +14,35 @@ export interface DealDate {
   reminderDay: Day;
 }
 
+/** Compares code units, because `localeCompare` is slow on Hermes. */
+export function compareDays(left: Day, right: Day): number {
+  return Number(left > right) - Number(left < right);
+}
+
+function listOpenDays(deal: Deal, today: Day): Omit<DealDate, 'reminderDay'>[] {
+  if (deal.stage === 'cancelled') return [];
+  const kinds: DealDate['kind'][] = listDealStages(deal).filter((stage) => !isStageBefore(stage, deal.stage));
+  if (deal.dates.leaseEnd && deal.dates.leaseEnd >= today) kinds.push('leaseEnd');
+  return kinds
+    .map((kind) => ({ kind, day: deal.dates[kind] ?? '' }))
+    .filter(({ day }) => day !== '')
+    .sort((left, right) => compareDays(left.day, right.day));
+}
+
 /**
  * Lists the dates of `deal` that still need the agent, earliest first: those of the current and later stages, overdue
  * ones included, and the end of a lease that has not ended.
  */
 export function listOpenDealDates(deal: Deal, today: Day): DealDate[] {
-  if (deal.stage === 'cancelled') return [];
-  const openDates = listDealStages(deal).flatMap((kind): DealDate[] => {
-    const day = deal.dates[kind];
-    if (!day || isStageBefore(kind, deal.stage)) return [];
-    return [{ kind, day, reminderDay: addDays(day, -STAGE_REMINDER_DAYS) }];
-  });
-  const { leaseEnd } = deal.dates;
-  if (leaseEnd && leaseEnd >= today) {
-    openDates.push({ kind: 'leaseEnd', day: leaseEnd, reminderDay: addDays(leaseEnd, -LEASE_REMINDER_DAYS) });
-  }
-  return openDates.sort((first, second) => first.day.localeCompare(second.day));
+  return listOpenDays(deal, today).map(({ kind, day }) => ({
+    kind,
+    day,
+    reminderDay: addDays(day, kind === 'leaseEnd' ? -LEASE_REMINDER_DAYS : -STAGE_REMINDER_DAYS),
+  }));
+}
+
+export function getNextDealDay(deal: Deal, today: Day): Day | undefined {
+  return listOpenDays(deal, today)[0]?.day;
 }
 
 export function listDateKinds(deal: Deal): DealDateKind[] {

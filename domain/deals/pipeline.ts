@@ -1,7 +1,7 @@
 import type { Listing } from '../listings/listing';
 import type { Day } from '../time';
 import { DEAL_STAGES, isDealOpen, type Deal } from './deal';
-import { listOpenDealDates } from './dealDates';
+import { compareDays, getNextDealDay } from './dealDates';
 
 /** Sorts after every real day. */
 const UNDATED = '9999';
@@ -26,10 +26,10 @@ export function sortDeals(deals: Deal[], today: Day): Deal[] {
   return deals
     .map((deal) => ({
       deal,
-      nextDay: (isDealOpen(deal) && listOpenDealDates(deal, today)[0]?.day) || UNDATED,
+      nextDay: (isDealOpen(deal) && getNextDealDay(deal, today)) || UNDATED,
       timeMs: deal.completedAt ?? deal.createdAt,
     }))
-    .sort((left, right) => left.nextDay.localeCompare(right.nextDay) || right.timeMs - left.timeMs)
+    .sort((left, right) => compareDays(left.nextDay, right.nextDay) || right.timeMs - left.timeMs)
     .map(({ deal }) => deal);
 }
 

@@ -43,6 +43,10 @@ export function listCostLines({ purchase, mortgage, taxes, ...amounts }: Estimat
   ];
 }
 
+export function formatTotalCashLabel(hasTaxes: boolean, language: Language): string {
+  return i18n.t(hasTaxes ? 'calculator.totalCash' : 'calculator.totalCashBeforeTaxes', { lng: language });
+}
+
 export function formatDisclaimer(language: Language): string {
   const day = formatDate(getDayStartMs(TAX_RULES_DAY), 'dayWithYear', language);
   return i18n.t('calculator.disclaimer', { day, lng: language });
@@ -88,10 +92,7 @@ export function formatEstimateText(estimate: Estimate, subject: string | undefin
       ...listCostLines(estimate, language).map(({ label, rule, amountFen }) =>
         formatLine(label, formatFenShort(amountFen), rule),
       ),
-      formatLine(
-        t(purchase.isStandardDwelling ? 'calculator.totalCash' : 'calculator.totalCashBeforeTaxes'),
-        formatFenShort(totalCashFen),
-      ),
+      formatLine(formatTotalCashLabel(purchase.isStandardDwelling, language), formatFenShort(totalCashFen)),
     ],
     [formatDisclaimer(language)],
   ];

@@ -25,22 +25,25 @@ export default function DealScreen(): ReactNode {
   const isOwner = useIsOwner(deal);
 
   if (!deal) return <ResourceFallbackScreen title={t('deals.detailTitle')} resource={resource} />;
-  const canChangeStage = isOwner && isDealOpen(deal);
+  const isOpen = isDealOpen(deal);
   const isEditable = isOwner && deal.stage !== 'cancelled';
+  // An open deal leads with its checklist, and a closed one with its commission.
+  const details = <DealDetails deal={deal} isEditable={isEditable} />;
 
   return (
     <Screen
       title={t('deals.detailTitle')}
       actions={isOwner && <DealMenu deal={deal} />}
-      footer={canChangeStage && <AdvanceButton deal={deal} />}
+      footer={isOwner && isOpen && <AdvanceButton deal={deal} />}
     >
       <ScrollBody onRefresh={resource.refresh}>
         <ReadOnlyNotice record={deal} />
         <DealSummary deal={deal} />
         <DealNotices deal={deal} />
+        {!isOpen && details}
         <DealChecklist deal={deal} isEditable={isEditable} />
         <DealDates deal={deal} isEditable={isEditable} />
-        <DealDetails deal={deal} isEditable={isEditable} />
+        {isOpen && details}
         <DealNotes deal={deal} isEditable={isOwner} />
       </ScrollBody>
     </Screen>

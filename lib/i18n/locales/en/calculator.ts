@@ -34,8 +34,8 @@ export const calculator = {
     equalPrincipal: 'Equal principal',
   },
   methodHints: {
-    equalPayment: 'The same payment every month.',
-    equalPrincipal: 'Higher payments at first, and less interest in all.',
+    equalPayment: 'The same every month',
+    equalPrincipal: 'Higher at first, less interest in all',
   },
   payment: {
     equalPayment: 'Monthly payment',

@@ -152,8 +152,7 @@ export const deals = {
   clearDate: 'Clear date',
   overdue_one: '{{count}} day overdue',
   overdue_other: '{{count}} days overdue',
-  dueIn_one: 'In {{count}} day',
-  dueIn_other: 'In {{count}} days',
+  dueIn: 'In {{dayCount}} days',
   leaseReminderHint: 'You’ll be reminded {{dayCount}} days before the lease ends.',
   advance: {
     action: 'Move to {{stage}}',

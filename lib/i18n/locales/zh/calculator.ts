@@ -36,11 +36,11 @@ export const calculator: Translation<typeof english> = {
     equalPrincipal: '等额本金',
   },
   methodHints: {
-    equalPayment: '每月还款额相同。',
-    equalPrincipal: '前期月供较高，逐月递减，总利息更少。',
+    equalPayment: '每月还款额相同',
+    equalPrincipal: '逐月递减，总利息更少',
   },
   payment: {
-    equalPayment: '每月月供',
+    equalPayment: '每月还款',
     equalPrincipal: '首月月供',
   },
   monthlyDecrease: '每月递减 {{amount}}',

@@ -154,7 +154,7 @@ export const deals: Translation<typeof english> = {
   changeDate: '修改日期',
   clearDate: '清除日期',
   overdue_other: '逾期{{count}}天',
-  dueIn_other: '还有{{count}}天',
+  dueIn: '还有{{dayCount}}天',
   leaseReminderHint: '租约到期前{{dayCount}}天会提醒你联系续租。',
   advance: {
     action: '进入{{stage}}阶段',
