@@ -1,35 +1,23 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isUploadStale } from '@/domain/media/retention';
-import { listStrings } from '@/domain/sync/mutation';
-
-import { AUTOSAVE_KEY_PREFIX } from '../autosave';
 import type { Services } from '../services/types';
 import type { AccountStorage } from '../sync/accountStorage';
 import type { MediaFile } from './mediaStore';
+import {
+  buildPendingUpload,
+  readStoredUploads,
+  UPLOAD_KEY_PREFIX,
+  type Upload,
+  type UploadStatus,
+} from './storedUploads';
 
-const KEY_PREFIX = 'upload/';
-const MUTATION_KEY_PREFIX = 'mutation/';
+export type { Upload, UploadStatus };
+
 const MAX_CONCURRENT_UPLOADS = 3;
-
-/** `uploading` includes waiting for a turn or for a connection. */
-export type UploadStatus = 'uploading' | 'uploaded' | 'failed';
-
-export interface Upload {
-  file: MediaFile;
-  status: UploadStatus;
-  progress: number;
-  url: string | null;
-  uploadedAt: number | null;
-}
 
 interface UploadsState {
   uploadsByUri: ReadonlyMap<string, Upload>;
   isLoaded: boolean;
-}
-
-function buildPendingUpload(file: MediaFile): Upload {
-  return { file, status: 'uploading', progress: 0, url: null, uploadedAt: null };
 }
 
 /**
@@ -57,7 +45,7 @@ export class UploadQueue {
   async addFile(file: MediaFile): Promise<void> {
     await this.loading;
     const upload = buildPendingUpload(file);
-    await this.storage.writeValues({ [KEY_PREFIX + file.uri]: upload });
+    await this.storage.writeValues({ [UPLOAD_KEY_PREFIX + file.uri]: upload });
     this.setUpload(upload);
     this.startUploads();
   }
@@ -119,28 +107,12 @@ export class UploadQueue {
     this.stopWatchingNetwork();
   }
 
-  /** Prunes while it loads: no form is open yet, so only stored values can refer to the files of an earlier run. */
   private async loadUploads(): Promise<void> {
-    const { values: uploads } = await this.storage.readValues<Upload>(KEY_PREFIX);
-    const usedUris = await this.readUsedUris();
-    const uploadsByUri = new Map<string, Upload>();
-    const unusedUris: string[] = [];
-    for (const upload of uploads) {
-      const { file, uploadedAt } = upload;
-      const isStale = uploadedAt !== null && isUploadStale(uploadedAt, Date.now());
-      if (usedUris.has(file.uri)) uploadsByUri.set(file.uri, isStale ? buildPendingUpload(file) : upload);
-      else unusedUris.push(file.uri);
-    }
+    const { usedUploads, unusedUris } = await readStoredUploads(this.storage);
+    const uploadsByUri = new Map(usedUploads.map((upload) => [upload.file.uri, upload]));
     this.store.setState({ uploadsByUri, isLoaded: true });
     this.startUploads();
     void Promise.allSettled(unusedUris.map((uri) => this.removeUpload(uri)));
-  }
-
-  /** Reads autosaves first, because saving a form moves its URIs from an autosave to a mutation. */
-  private async readUsedUris(): Promise<Set<string>> {
-    const autosaves = await this.storage.readValues(AUTOSAVE_KEY_PREFIX);
-    const mutations = await this.storage.readValues(MUTATION_KEY_PREFIX);
-    return new Set(listStrings([autosaves.values, mutations.values]));
   }
 
   private startUploads(): void {
@@ -159,7 +131,7 @@ export class UploadQueue {
       const url = await this.services.mediaStore.upload(file, (progress) => this.updateUpload({ ...upload, progress }));
       if (!this.hasUpload(file.uri)) return await this.services.mediaStore.remove(url);
       const finishedUpload: Upload = { file, status: 'uploaded', progress: 1, url, uploadedAt: Date.now() };
-      await this.storage.writeValues({ [KEY_PREFIX + file.uri]: finishedUpload });
+      await this.storage.writeValues({ [UPLOAD_KEY_PREFIX + file.uri]: finishedUpload });
       this.updateUpload(finishedUpload);
     } catch {
       this.updateUpload({ ...upload, status: this.services.network.getState().isOnline ? 'failed' : 'uploading' });
@@ -181,7 +153,7 @@ export class UploadQueue {
     const uploadsByUri = new Map(this.store.getState().uploadsByUri);
     if (uploadsByUri.delete(uri)) this.store.setState({ uploadsByUri });
     await this.services.deviceFiles.removeFile(uri);
-    await this.storage.removeValue(KEY_PREFIX + uri);
+    await this.storage.removeValue(UPLOAD_KEY_PREFIX + uri);
   }
 
   /** Ignores an upload that was discarded while its request was running. */
