@@ -12,6 +12,7 @@ import {
   type ListingFormValues,
 } from '@/domain/listings/listingForm';
 import { listMediaUrls } from '@/domain/listings/listingMedia';
+import { getInputPriceUnit } from '@/domain/parsing/priceUnit';
 import { normalizePhone } from '@/domain/phone';
 import { listStrings } from '@/domain/sync/mutation';
 import { useLanguage } from '@/lib/i18n';
@@ -29,8 +30,10 @@ interface ListingEditorState {
   autosaveStatus: AutosaveStatus;
   /** Queues the form's values, which must be valid. Without `shouldPublish` the listing keeps its status. */
   saveListing: (options: { shouldPublish: boolean }) => Promise<void>;
-  /** Returns the form to the saved listing, and removes the autosave and the files that were never saved. */
+  /** Returns the form to the saved listing and removes the autosave. */
   resetEditor: () => Promise<void>;
+  /** Call it only when the editor closes, because until then Undo can bring a removed photo back. */
+  discardUnsavedFiles: () => void;
 }
 
 /** Renders the caller on every change of the form. */
@@ -40,7 +43,7 @@ export function useListingFormValues({ control }: ListingForm): ListingFormValue
 }
 
 /** Remembers each file that the form has held. Returns a function that discards those that no listing or draft uses. */
-function useDiscardUnsavedFiles(values: ListingFormValues, baseListing: Listing | undefined): () => Promise<void> {
+function useDiscardUnsavedFiles(values: ListingFormValues, baseListing: Listing | undefined): () => void {
   const { uploads, mirrors, queue } = useAccount();
   const heldUrisRef = useRef(new Set<string>());
 
@@ -52,14 +55,14 @@ function useDiscardUnsavedFiles(values: ListingFormValues, baseListing: Listing 
     const heldUris = [...heldUrisRef.current];
     heldUrisRef.current.clear();
     const listingUrls = mirrors.getView('listings').store.getState().records.map(listMediaUrls);
-    return uploads.discardFiles(heldUris, listStrings([baseListing, listingUrls, queue.store.getState().mutations]));
+    void uploads.discardFiles(heldUris, listStrings([baseListing, listingUrls, queue.store.getState().mutations]));
   };
 }
 
 export function useListingEditor(listing: Listing | undefined, restoredEdits: RestoredEdits): ListingEditorState {
   const { writer, mirrors } = useAccount();
   const emptyContent = buildEmptyListingContent(useProfile().city);
-  const defaultPriceUnit = useLanguage() === 'zh' ? 'wan' : 'yuan';
+  const defaultPriceUnit = getInputPriceUnit('sale', useLanguage());
   const [salePriceUnit] = useState(restoredEdits?.content.salePriceUnit ?? defaultPriceUnit);
   const [listingId] = useState(() => listing?.id ?? randomUUID());
   // The listing as the agent saw it before editing. Later versions are not merged in, so that a conflict is detected.
@@ -82,7 +85,6 @@ export function useListingEditor(listing: Listing | undefined, restoredEdits: Re
 
   async function resetEditor(): Promise<void> {
     const savedListing = mirrors.getView('listings').store.getState().recordsById.get(listingId);
-    void discardUnsavedFiles();
     setBaseListing(savedListing);
     form.reset(buildListingFormValues(savedListing ?? emptyContent, salePriceUnit), { keepFieldsRef: true });
     await removeAutosave();
@@ -100,5 +102,5 @@ export function useListingEditor(listing: Listing | undefined, restoredEdits: Re
     await resetEditor();
   }
 
-  return { form, listingId, ...autosaveState, saveListing, resetEditor };
+  return { form, listingId, ...autosaveState, saveListing, resetEditor, discardUnsavedFiles };
 }

@@ -6,11 +6,6 @@ import { useServices } from '@/lib/services/context';
 
 import { useAccount } from './useAccount';
 
-/** Returns undefined for a URL that is already stored. */
-export function useUpload(uri: string | null | undefined): Upload | undefined {
-  return useStore(useAccount().uploads.store, ({ uploadsByUri }) => uploadsByUri.get(uri ?? ''));
-}
-
 /** Follows several files as one, such as a photo and its thumbnail. Progress is weighted by size. */
 export function useCombinedUpload(uris: string[]): Pick<Upload, 'status' | 'progress'> {
   const { uploads } = useAccount();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
 
 import { ORIENTATIONS } from '@/domain/listings/listing';
 
@@ -106,4 +106,8 @@ test('denies an update of a traded listing', async () => {
 
 test('denies deleting the document', async () => {
   await assertFails(deleteDoc(await seedOwnListing()));
+});
+
+test('denies an update that leaves a published listing with 2 photos', async () => {
+  await assertFails(updateDoc(await seedOwnListing(), buildClientUpdate({ photoUrls: buildPhotoUrls(2) })));
 });

@@ -122,6 +122,24 @@ describe('form', () => {
     expect(await screen.findByText(/^You already have a listing for this unit: Riverside Garden/)).toBeOnTheScreen();
   });
 
+  test('opening the VR tour saves a new listing once, and later edits update it', async () => {
+    const { agentId } = await openNewListing();
+    await addGalleryPhoto();
+    await findPhoto(1, 'Uploaded');
+    await pressControl('Add a VR tour');
+    await waitForSavedListing(agentId);
+    await pressControl('Back');
+
+    await addGalleryPhoto();
+    await findPhoto(2, 'Uploaded');
+    await pressControl('Save draft');
+
+    await waitFor(async () => {
+      expect((await backend.listRecords('listings', agentId)).map(({ photoUrls }) => photoUrls.length)).toEqual([2]);
+    });
+    expect(await listUploadedFiles(agentId)).toHaveLength(4);
+  });
+
   test('removes a stored owner phone', async () => {
     const { listing } = await openExistingListing({ propertyOwnerPhoneMasked: '138****8000' });
 
@@ -179,6 +197,32 @@ describe('autosave', () => {
     await pressControl('Save');
 
     expect(await waitForSavedListing(agentId)).toMatchObject({ title: 'River view', price: 8_800_000 });
+  });
+
+  test('a restored edit conflicts with a change to the same field on another phone', async () => {
+    const { listing, restartApp } = await openExistingListing();
+    await fillField('Price', '9000000');
+    await backend.db.doc(`listings/${listing.id}`).update(addTimestamp({ price: 8_800_000 }));
+    await waitUntil(async () => (await readAsyncStorage()).includes('8800000'));
+
+    await restartApp();
+    await pressControl('Save');
+
+    await waitFor(async () => expect(await readAsyncStorage()).toContain('conflict'));
+    expect(await backend.readDocument(`listings/${listing.id}`)).toMatchObject({ price: 8_800_000 });
+  });
+
+  test('discarding restored changes shows the saved listing again', async () => {
+    const { restartApp } = await openExistingListing();
+    await fillField('Community', 'Garden Lane');
+    await screen.findByText('Autosaved');
+    await restartApp();
+
+    await pressControl('Discard');
+    await screen.findByText('Discard your changes?');
+    await pressControl('Discard');
+
+    await waitFor(() => expect(screen.getByLabelText('Community')).toHaveDisplayValue('Riverside Garden'));
   });
 
   test('leaves nothing behind after a save', async () => {

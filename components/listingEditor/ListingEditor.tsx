@@ -60,10 +60,8 @@ function RestoredNotice({ onDiscard }: { onDiscard: () => Promise<void> }): Reac
 
 function EditorForm({ title, listing, restoredEdits }: EditorFormProps): ReactNode {
   const { t } = useTranslation();
-  const { form, listingId, hasChanges, autosaveStatus, saveListing, resetEditor } = useListingEditor(
-    listing,
-    restoredEdits,
-  );
+  const { form, listingId, hasChanges, autosaveStatus, saveListing, resetEditor, discardUnsavedFiles } =
+    useListingEditor(listing, restoredEdits);
   const savedListing = useRecord('listings', listingId).data;
   const photoImport = usePhotoImport(form);
   const { scrollRef, recordSectionOffset, scrollToSection, showFirstError } = useSectionScroll(form);
@@ -77,6 +75,7 @@ function EditorForm({ title, listing, restoredEdits }: EditorFormProps): ReactNo
   if (hasRestoredEdits && !hasChanges) setHasRestoredEdits(false);
 
   function closeEditor(): void {
+    discardUnsavedFiles();
     if (listing) goBack();
     else router.replace(`/listings/${listingId}`);
   }
@@ -129,7 +128,12 @@ function EditorForm({ title, listing, restoredEdits }: EditorFormProps): ReactNo
           </View>
         ))}
       </ScrollBody>
-      <LeaveGuard hasChanges={hasChanges} isSubmitted={isSubmitted} onSubmitted={closeEditor} onDiscard={resetEditor} />
+      <LeaveGuard
+        hasChanges={hasChanges}
+        isSubmitted={isSubmitted}
+        onSubmitted={closeEditor}
+        onDiscard={() => resetEditor().then(discardUnsavedFiles)}
+      />
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/constants/tokens';
 import type { ListingPhoto } from '@/domain/listings/listingMedia';
-import { useAccount } from '@/hooks/useAccount';
 import { useConnectionStatus } from '@/hooks/useConnection';
+import { useRetryUploads } from '@/hooks/useRetryUploads';
 import { useCombinedUpload } from '@/hooks/useUploads';
 import { createStyles, useTheme } from '@/lib/theme';
 
@@ -74,9 +74,9 @@ export function AddPhotoTile({ icon, label, onPress }: LabeledAction & { icon: I
 
 export function FailedUploadsNotice({ uris }: { uris: string[] }): ReactNode {
   const { t } = useTranslation();
-  const { uploads } = useAccount();
+  const retryUploads = useRetryUploads();
   if (useCombinedUpload(uris).status !== 'failed') return null;
-  const action = { label: t('common.retry'), onPress: () => uploads.retryUploads(uris) };
+  const action = { label: t('common.retry'), onPress: () => retryUploads(uris) };
   return <Notice tone="error" icon="cloudAlert" message={t('listingEditor.photos.uploadFailed')} action={action} />;
 }
 

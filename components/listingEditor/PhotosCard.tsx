@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 
 import { spacing } from '@/constants/tokens';
-import { MAX_PHOTO_COUNT } from '@/domain/listings/listing';
+import { MAX_PHOTO_COUNT, MIN_PHOTO_COUNT } from '@/domain/listings/listing';
 import { insertPhoto, listPhotos, type ListingPhoto } from '@/domain/listings/listingMedia';
 import { updatePhotos, type PhotoImport } from '@/hooks/useListingPhotos';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -14,6 +14,7 @@ import { pickImages } from '@/lib/media/pickImages';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/Field';
 import { SectionHeader } from '../ui/SectionHeader';
+import { Text } from '../ui/Text';
 import type { SectionProps } from './fields';
 import { PhotoCamera } from './PhotoCamera';
 import { PhotoMenu } from './PhotoMenu';
@@ -91,6 +92,11 @@ export function PhotosCard({ form, photoImport }: SectionProps & { photoImport: 
         onDragStart={playSelectionHaptic}
         onDragEnd={dropPhoto}
       />
+      {photos.length < MIN_PHOTO_COUNT && !fieldState.invalid && (
+        <Text variant="caption" color="tertiary">
+          {t('listingEditor.photos.minimumHint', { minCount: MIN_PHOTO_COUNT })}
+        </Text>
+      )}
       <FailedUploadsNotice uris={[...field.value, ...thumbnailUrls]} />
       <FieldError message={translateFieldError(t, fieldState.error)} />
       <PhotoMenu form={form} photos={photos} {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />

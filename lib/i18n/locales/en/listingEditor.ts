@@ -38,11 +38,11 @@ export const listingEditor = {
     raise: 'Raise the score',
     complete: 'Nothing left to add',
     gains: {
-      photos: '+{{points}} photos',
-      video: '+{{points}} video',
-      vr: '+{{points}} VR',
-      description: '+{{points}} description',
-      fields: '+{{points}} facts',
+      photos: 'Photos +{{points}}',
+      video: 'Video +{{points}}',
+      vr: 'VR +{{points}}',
+      description: 'Description +{{points}}',
+      fields: 'Facts +{{points}}',
     },
     hints: {
       photos: 'Every photo counts, up to 20.',
@@ -59,6 +59,7 @@ export const listingEditor = {
     photo: 'Photo {{position}}',
     count: '{{photoCount}} of {{maxCount}}',
     countWithHint: '{{photoCount}} of {{maxCount}} · hold to reorder',
+    minimumHint: 'Add {{minCount}} or more to publish. The first is the cover.',
     preparing: 'Adding {{pendingCount}} more…',
     view: 'View full size',
     makeCover: 'Set as cover',
@@ -87,7 +88,7 @@ export const listingEditor = {
   units: {
     area: 'm²',
     wan: '× ¥10,000',
-    yuan: '¥',
+    yuan: 'yuan',
     rent: '¥/month',
   },
   floorBandHint: 'Enough on its own if you don’t know the exact floor.',
