@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { terminate, type Firestore } from 'firebase/firestore';
+import { initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, getFirestore, terminate } from 'firebase/firestore';
 
+import { readBackendAddress } from '@/dev/backend/address';
 import type { MirroredCollection } from '@/domain/collections';
 import { Account } from '@/lib/sync/account';
 
@@ -12,11 +14,15 @@ import { waitUntil } from './waitUntil';
 const closeCallbacks = new Set<() => Promise<void>>();
 afterEach(() => Promise.all([...closeCallbacks].map((closeAccount) => closeAccount())));
 
-/**
- * A phone without screens and with storage of its own, for tests of the sync layer. Pass `connectAs` of `setUpRules`
- * as `connectFirestore` to use a project without triggers.
- */
-export function createPhone({ connectFirestore }: { connectFirestore?: (agentId: string) => Firestore } = {}) {
+/** Connects as `agentId` to another project of the Firestore emulator, where no trigger runs. */
+export function connectToProject(projectId: string, agentId: string, port = readBackendAddress().ports.firestore) {
+  const db = getFirestore(initializeApp({ projectId }, randomUUID()));
+  connectFirestoreEmulator(db, readBackendAddress().host, port, { mockUserToken: { sub: agentId } });
+  return db;
+}
+
+/** A phone without screens and with storage of its own, for tests of the sync layer. */
+export function createPhone({ projectId }: { projectId?: string } = {}) {
   const device = createDevice();
   const storedValues = new Map<string, string>();
   /** A batch that includes an unreadable key fails as a whole, as on Android. */
@@ -37,7 +43,7 @@ export function createPhone({ connectFirestore }: { connectFirestore?: (agentId:
   /** Starts the app's data layer. `closeAccount` acts as killing the app: later writes never reach the storage. */
   async function openAccount(agentId: string) {
     const { closeConnection, mediaStore, ...connection } = await connectToBackend(agentId);
-    const firebase = { ...connection.firebase, db: connectFirestore?.(agentId) ?? connection.firebase.db };
+    const firebase = { ...connection.firebase, ...(projectId && { db: connectToProject(projectId, agentId) }) };
     const runStorage = { ...keyValueStorage };
     const account = new Account(agentId, {
       ...device,
@@ -51,7 +57,7 @@ export function createPhone({ connectFirestore }: { connectFirestore?: (agentId:
       closeCallbacks.delete(closeAccount);
       Object.assign(runStorage, { multiSet: async () => undefined, multiRemove: async () => undefined });
       account.close();
-      if (connectFirestore) await terminate(firebase.db);
+      if (projectId) await terminate(firebase.db);
       await closeConnection();
     }
 

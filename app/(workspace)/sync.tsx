@@ -31,7 +31,7 @@ export default function SyncScreen(): ReactNode {
               tone="success"
               title={t('sync.empty')}
               message={t('sync.emptyMessage')}
-              action={{ label: t('common.done'), onPress: goBack }}
+              action={{ label: t('common.goBack'), onPress: goBack }}
             />
           )
         }

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/constants/tokens';
 import type { Listing } from '@/domain/listings/listing';
 import { useStartCall } from '@/hooks/useCalls';
 import { useIsOnline } from '@/hooks/useConnection';
@@ -20,7 +18,7 @@ const PUBLIC_FIELDS: ListingField[] = [
   'propertyType',
   'rentalType',
   'areaM2',
-  'bathrooms',
+  'orientations',
   'decoration',
   'yearBuilt',
   'hasLift',
@@ -53,12 +51,12 @@ function FieldGrid({ listing, fields }: { listing: Listing; fields: ListingField
   const { t } = useTranslation();
   const language = useLanguage();
   return (
-    <Row align="flex-start" justify="space-between" wrap style={styles.grid}>
+    <Row gap="md" align="flex-start" wrap>
       {fields.map((field) => {
         const value = formatListingField(listing, field, language);
         return (
           value !== null && (
-            <Column key={field} gap="xxs" style={{ width: FULL_WIDTH_FIELDS.includes(field) ? '100%' : '48%' }}>
+            <Column key={field} gap="xxs" style={{ width: FULL_WIDTH_FIELDS.includes(field) ? '100%' : '47%' }}>
               <Text variant="caption" color="tertiary">
                 {t(`property.fields.${field}`)}
               </Text>
@@ -105,5 +103,3 @@ export function ListingPrivateCard({ listing }: { listing: Listing }): ReactNode
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ grid: { rowGap: spacing.md } });

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isListingClosed, type Listing } from '@/domain/listings/listing';
-import { useIsOwner } from '@/hooks/useScope';
+import { useRecords } from '@/hooks/useRecords';
+import { useIsOwner, useScope } from '@/hooks/useScope';
 
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -13,7 +14,10 @@ export function ListingLinks({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const isEditable = useIsOwner(listing) && !isListingClosed(listing);
   const isForSale = listing.kind === 'sale';
-  if (!isEditable && !isForSale) return null;
+  const deals = useRecords('deals', useScope()).data.filter(
+    ({ listingId, stage }) => listingId === listing.id && stage !== 'cancelled',
+  );
+  if (!isEditable && !isForSale && deals.length === 0) return null;
 
   function openRoute(pathname: string): void {
     router.push({ pathname, params: { listingId: listing.id } });
@@ -21,6 +25,15 @@ export function ListingLinks({ listing }: { listing: Listing }): ReactNode {
 
   return (
     <RowGroup>
+      {deals.map(({ id, stage }) => (
+        <ListRow
+          key={id}
+          icon="listChecks"
+          title={t('listings.links.openDeal')}
+          value={t(`deals.stages.${stage}`)}
+          onPress={() => router.push(`/deals/${id}`)}
+        />
+      ))}
       {isForSale && (
         <ListRow icon="calculator" title={t('listings.links.calculator')} onPress={() => openRoute('/calculator')} />
       )}

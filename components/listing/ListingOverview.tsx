@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { spacing } from '@/constants/tokens';
 import { getPricePerM2, type Listing } from '@/domain/listings/listing';
 import { getPriceDifferencePercent } from '@/domain/listings/priceChange';
 import { getRegionName } from '@/domain/regions';
@@ -52,7 +51,7 @@ export function ListingOverview({ listing }: { listing: Listing }): ReactNode {
 
   return (
     <Column gap="xs">
-      <Row align="baseline" wrap style={{ columnGap: spacing.sm }}>
+      <Row gap="sm" align="baseline" wrap>
         <Text variant={price ? 'figure' : 'title'} color={price ? 'primary' : 'tertiary'}>
           {price ?? t('property.noPrice')}
         </Text>

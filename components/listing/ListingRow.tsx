@@ -88,7 +88,7 @@ export function ListingRow({ listing }: { listing: Listing }): ReactNode {
               )}
               <ColleagueBadge record={listing} />
             </Row>
-            <Row align="baseline" wrap style={styles.prices}>
+            <Row gap="sm" align="baseline" wrap>
               <Text variant={listing.price ? 'price' : 'body'} color={listing.price ? 'primary' : 'tertiary'}>
                 {price}
               </Text>
@@ -120,5 +120,4 @@ const styles = StyleSheet.create({
   card: { padding: 10 },
   thumbnail: { ...LISTING_THUMBNAIL_SIZE, borderRadius: radius.control },
   mediaBadges: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: spacing.xs },
-  prices: { columnGap: 6 },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getPricePerM2, type Listing } from '@/domain/listings/listing';
 import { buildPriceChangeSchema } from '@/domain/listings/priceChange';
 import { formatPriceInput } from '@/domain/parsing/numbers';
+import { getInputPriceUnit } from '@/domain/parsing/priceUnit';
 import { useAccount } from '@/hooks/useAccount';
 import { formatListingField } from '@/lib/format/listingFields';
 import { formatPrice, formatPricePerM2 } from '@/lib/format/money';
@@ -40,7 +41,7 @@ export function PriceChangeForm({ listing, onSaved }: { listing: Listing; onSave
   const { t } = useTranslation();
   const language = useLanguage();
   const { writer } = useAccount();
-  const unit = language === 'zh' && listing.kind === 'sale' ? 'wan' : 'yuan';
+  const unit = getInputPriceUnit(listing.kind, language);
   const schema = buildPriceChangeSchema(unit);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),

@@ -1,8 +1,10 @@
 import { buildEmptyListingContent, type Listing, type PropertyType } from '@/domain/listings/listing';
 import { getQualityScore } from '@/domain/listings/quality';
+import { maskPhone } from '@/domain/phone';
 import type { RecordContent } from '@/domain/record';
 import { SHANGHAI } from '@/domain/regions';
 import { DAY_MS } from '@/domain/time';
+import { getPhonePath, type PhoneDocument } from '@/functions/src/contacts/phones';
 
 import { getSandboxMediaUrl } from '../settings';
 import { DEMO_AGENTS, DISTRICTS } from './agents';
@@ -143,6 +145,9 @@ export async function seedListings(context: SeedContext): Promise<void> {
     const isHomeForSale = fields.kind === 'sale' && fields.rooms !== null;
     const priceHistory = [{ price: fields.price, at: createdAt + 20 * DAY_MS }];
     if (isHomeForSale) priceHistory.unshift({ price: fields.price + 220_000, at: createdAt });
+    const phone = String(13_700_002_615 + index * 431);
+    const phoneDocument: PhoneDocument = { agentId, collection: 'listings', recordId: id, phone };
+    await context.db.doc(getPhonePath('listings', id)).set(phoneDocument);
     const listing: RecordContent<Listing> = {
       ...buildEmptyListingContent(SHANGHAI),
       description: `${fields.community}，产权清晰，随时可看。`,
@@ -151,6 +156,7 @@ export async function seedListings(context: SeedContext): Promise<void> {
       location: { latitude: 31.2155 + index * 0.002, longitude: 121.5445 - index * 0.006 },
       photoUrls,
       thumbnailUrls: photoUrls,
+      propertyOwnerPhoneMasked: maskPhone(phone),
       createdAt,
       ...(fields.rooms && buildHomeFields(fields.community, fields.rooms, index)),
       ...(isHomeForSale && { holdingPeriod: 'fiveYears', isOnlyHome: index % 2 === 0 }),

@@ -4,9 +4,11 @@ import { getRegionName } from '@/domain/regions';
 
 import { i18n } from '../i18n';
 import type { property } from '../i18n/locales/en/property';
-import { formatArea, formatLayout } from './listing';
+import { formatArea } from './listing';
 import { formatPrice } from './money';
 import { joinFacts } from './text';
+
+const LAYOUT_FIELDS = ['rooms', 'halls', 'bathrooms'] as const;
 
 /** A field that has a label under `property.fields`. */
 export type ListingField = keyof typeof property.fields;
@@ -41,8 +43,9 @@ export function formatListingField(listing: Listing, field: ListingField, langua
     case 'rentalType':
       return rentalType && t(`property.rentalTypes.${rentalType}`);
     case 'hasLift':
+      return listing.hasLift === null ? null : t(listing.hasLift ? 'listings.present' : 'listings.absent');
     case 'isOnlyHome':
-      return listing[field] === null ? null : t(listing[field] ? 'listings.yes' : 'listings.no');
+      return listing.isOnlyHome === null ? null : t(listing.isOnlyHome ? 'listings.yes' : 'listings.no');
     case 'location':
       return location && `${location.latitude.toFixed(5)}, ${location.longitude.toFixed(5)}`;
     case 'photoUrls':
@@ -66,15 +69,15 @@ export function formatFloor({ floor, floorBand, totalFloors }: Listing, language
   return t('listings.floor.ofTotal', { position, totalFloors });
 }
 
-/** `3 rooms · 2 halls · 118 m² · Floor 12 of 18 · South` */
+/** `3 rooms · 2 halls · 2 baths · 118 m² · Floor 12 of 18`. A property without rooms shows its type instead. */
 export function formatListingOverview(listing: Listing, language: Language): string {
-  const layout = formatLayout(listing, language);
-  const hasSeparateHalls = language === 'en' && layout !== null;
+  const layout = LAYOUT_FIELDS.flatMap((field) => {
+    const count = listing[field];
+    return count ? i18n.t(`property.${field}`, { count, lng: language }) : [];
+  });
   return joinFacts([
-    layout ?? formatListingField(listing, 'propertyType', language),
-    hasSeparateHalls && listing.halls ? i18n.t('property.halls', { count: listing.halls, lng: language }) : null,
+    (language === 'zh' ? layout.join('') : joinFacts(layout)) || formatListingField(listing, 'propertyType', language),
     formatListingField(listing, 'areaM2', language),
     formatFloor(listing, language),
-    formatListingField(listing, 'orientations', language),
   ]);
 }

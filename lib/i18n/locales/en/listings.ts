@@ -60,6 +60,8 @@ export const listings = {
   },
   yes: 'Yes',
   no: 'No',
+  present: 'Yes',
+  absent: 'No',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   fileAdded: 'Added',
@@ -113,6 +115,7 @@ export const listings = {
   links: {
     calculator: 'Mortgage and taxes',
     viewing: 'Book a viewing',
+    openDeal: 'View the deal',
     deal: 'Start a deal',
   },
   actions: {

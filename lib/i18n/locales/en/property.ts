@@ -94,6 +94,8 @@ export const property = {
   rooms_other: '{{count}} rooms',
   halls_one: '{{count}} hall',
   halls_other: '{{count}} halls',
+  bathrooms_one: '{{count}} bath',
+  bathrooms_other: '{{count}} baths',
   untitled: 'Untitled listing',
   noPrice: 'No price yet',
   noneToChoose: 'No listing to choose',

@@ -59,6 +59,8 @@ export const listings: Translation<typeof english> = {
   },
   yes: '是',
   no: '否',
+  present: '有',
+  absent: '无',
   photoCount_other: '{{count}}张照片',
   fileAdded: '已添加',
   quality: {
@@ -111,6 +113,7 @@ export const listings: Translation<typeof english> = {
   links: {
     calculator: '房贷与税费计算',
     viewing: '预约带看',
+    openDeal: '查看交易',
     deal: '发起交易',
   },
   actions: {

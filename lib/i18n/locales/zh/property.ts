@@ -95,6 +95,7 @@ export const property: Translation<typeof english> = {
   },
   rooms_other: '{{count}}室',
   halls_other: '{{count}}厅',
+  bathrooms_other: '{{count}}卫',
   untitled: '未命名房源',
   noPrice: '价格待定',
   noneToChoose: '没有可选的房源',
