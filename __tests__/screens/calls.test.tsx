@@ -34,6 +34,18 @@ test('logs a call, and then saves a note and the next follow-up from one sheet',
   expect((await backend.readDocument(`clients/${client.id}`)).nextFollowUpAt).toBeGreaterThan(Date.now());
 });
 
+test('asks before leaving a call whose note is not saved', async () => {
+  await openCallableThread();
+  await pressControl('Call');
+  await pressControl('Take a note');
+  await fillField('Note', 'Budget is flexible');
+  await pressControl('Close');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('shows that the client did not answer', async () => {
   const { agent } = await openCallableThread();
   const body = new URLSearchParams({ agentId: agent.id, outcome: 'noAnswer' }).toString();

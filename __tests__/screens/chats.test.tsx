@@ -1,6 +1,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { sortMessages } from '@/domain/chats/thread';
+
 import { fillField, launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
 import { buildClient, buildListing } from '../support/builders';
@@ -104,6 +106,21 @@ test('delivers a photo whose upload failed after Retry', async () => {
   await pressControl('Retry');
 
   expect(await listDeliveredContent(agent.id)).toMatchObject([{ type: 'image' }]);
+});
+
+test('delivers a text after the photo that was still uploading when it was sent', async () => {
+  const { agent, mediaStore } = await openClientThread();
+  mediaStore.faults.delayMs = 2000;
+  selectGalleryFiles('kitchen-1.jpg');
+  await pressControl('Add to the chat');
+  await pressControl('Photos');
+  await screen.findByRole('button', { name: 'Photo' });
+
+  await sendText('This is the kitchen');
+
+  await waitUntil(async () => (await listDeliveredContent(agent.id)).length === 2);
+  const messages = sortMessages(await backend.listRecords('messages', agent.id));
+  expect(messages.map(({ content }) => content.type)).toEqual(['image', 'text']);
 });
 
 test('keeps a text that is too long in the field and names the limit', async () => {

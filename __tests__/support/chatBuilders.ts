@@ -4,12 +4,9 @@ import { writeConversation, type ChatSeed } from '@/dev/seed/chats';
 import type { Call } from '@/domain/calls/call';
 import { buildNewChat, getChatId, type Chat, type Message } from '@/domain/chats/chat';
 import type { Client } from '@/domain/clients/client';
-import { getCityOfDistrict } from '@/domain/regions';
 import { setContactPhone } from '@/functions/src/contacts/setContactPhone';
 
-import { buildClient, buildListing, buildRecordFields, generatePhone, NOW_MS } from './builders';
-import { buildProspect } from './clientBuilders';
-import { postWebhook } from './sandbox';
+import { buildClient, buildRecordFields, generatePhone, NOW_MS } from './builders';
 
 export const BUYER = { portalUserRef: 'U-1', displayName: 'Ms Ye' };
 
@@ -71,15 +68,4 @@ export async function seedPortalClient(backend, overrides: Partial<Client> = {})
 /** Seeds the chat between an agent and `BUYER`, and returns its id. */
 export function seedConversation(backend, agentId: string, rows: ChatSeed['rows'], overrides: Partial<ChatSeed> = {}) {
   return writeConversation(backend.dependencies, { ...BUYER, agentId, rows, ...overrides });
-}
-
-/** Seeds an agent with a listing in `district`, and has the portal push a lead that the listing fits. */
-export async function seedAgentWithLead(backend, district: string) {
-  const city = getCityOfDistrict(district);
-  const agentPhone = generatePhone();
-  const agent = await backend.seedAgent({ phone: agentPhone, city, districts: [district] });
-  await backend.seedRecord('listings', buildListing({ agentId: agent.id, city, district }));
-  const prospect = buildProspect({ district, pushedAtMs: Date.now() });
-  await postWebhook('portalLeadWebhook', prospect);
-  return { agent, agentPhone, prospect };
 }

@@ -67,6 +67,10 @@ defineScene('chat-attach', {
   prepareScreen: (page, t) => getControl(page, t('chats.attach')).click(),
 });
 defineScene('chat-quick-replies', { url: '/chats/quick-replies' });
+defineScene('chat-send-to', {
+  url: '/calculator?listingId=riverside-garden',
+  prepareScreen: (page, t) => getControl(page, t('calculator.send')).click(),
+});
 
 defineScene('calls', { url: '/chats?tab=calls' });
 defineScene('calls-empty', { url: '/chats?tab=calls', seedData: seedEmptyAgent });
