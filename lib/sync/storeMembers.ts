@@ -4,7 +4,7 @@ import type { Agent } from '@/domain/agents/agent';
 import { QUERIES } from '@/domain/agents/queries';
 
 import type { Firebase } from '../api/firebase';
-import { watchDocuments, type QueryUpdate } from '../api/queries';
+import { watchDocuments } from '../api/queries';
 import type { MirrorRegistry } from './mirrorRegistry';
 
 /** Whose records a screen shows. Only a manager can select more than their own. */
@@ -36,20 +36,27 @@ export class StoreMembers {
     this.managedStoreId = storeId;
     this.stopListener?.();
     this.setMembers([]);
-    if (!storeId) return;
-    this.stopListener = watchDocuments<Agent>(
-      this.firebase,
-      { definition: QUERIES.storeMembers, values: [storeId] },
-      (update) => this.applyUpdate(update),
-      () => this.setMembers([]),
-    );
+    if (storeId) this.stopListener = this.watchMembers(storeId);
   }
 
-  private applyUpdate({ changedItems, removedIds }: QueryUpdate<Agent>): void {
-    const replacedIds = [...removedIds, ...changedItems.map(({ id }) => id)];
-    if (replacedIds.length === 0) return;
-    const unchangedMembers = this.store.getState().members.filter(({ id }) => !replacedIds.includes(id));
-    this.setMembers([...unchangedMembers, ...changedItems].sort((left, right) => left.createdAt - right.createdAt));
+  private watchMembers(storeId: string): () => void {
+    const membersById = new Map<string, Agent>();
+    return watchDocuments<Agent>(
+      this.firebase,
+      { definition: QUERIES.storeMembers, values: [storeId] },
+      ({ changedItems, removedIds, isFromServer }) => {
+        for (const memberId of removedIds) membersById.delete(memberId);
+        for (const member of changedItems) membersById.set(member.id, member);
+        // The first cached result holds only the manager, who would pass for the store's last member.
+        if (!isFromServer) return;
+        this.setMembers([...membersById.values()].sort((left, right) => left.createdAt - right.createdAt));
+      },
+      () => {
+        this.setMembers([]);
+        // A denial means that the role has changed, and it can arrive without the changed profile.
+        this.mirrors.getMirror('agents').restartListener();
+      },
+    );
   }
 
   private setMembers(members: Agent[]): void {
