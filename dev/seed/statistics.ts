@@ -1,16 +1,17 @@
 import type { Listing } from '@/domain/listings/listing';
 import type { Counters } from '@/domain/statistics/counters';
 import { QUERIES } from '@/domain/statistics/queries';
+import { sumByListing } from '@/domain/statistics/results';
 import { countDaysBetween, getShanghaiDay, listDaysUntil, type Day } from '@/domain/time';
 import { queryRecords } from '@/functions/src/core/queries';
 import { incrementDailyStats, incrementListingStats } from '@/functions/src/statistics/incrementStats';
 import { pullMarketStats } from '@/functions/src/statistics/pullMarketStats';
 import { raiseAlerts } from '@/functions/src/statistics/raiseAlerts';
-import { sumByListing } from '@/domain/statistics/results';
 
 import { getNoise } from '../sandbox/noise';
 import { DEMO_AGENTS } from './agents';
 import type { SeedContext } from './context';
+import { seedLeadHistory } from './leadHistory';
 
 const DAY_COUNT = 180;
 /** The promotion seed writes the clicks and the spend of these days, together with their charges. */
@@ -27,18 +28,19 @@ function buildCounters({ id, status, kind, propertyType }: Listing, day: Day, ag
   const isApartment = propertyType === 'apartment';
   const baseViews = (isApartment ? 22 : 6) * (0.6 + getNoise(id));
   const weekendFactor = [0, 6].includes(new Date(day).getUTCDay()) ? 1.3 : 1;
-  const growthFactor = 1 - (0.55 * ageDays) / DAY_COUNT;
+  const growthFactor = 0.5 + 0.6 * Math.exp(-ageDays / 45);
   const views = Math.round(baseViews * weekendFactor * growthFactor * (0.7 + 0.6 * getNoise(id, day)));
   const wasPromoted = isApartment && kind === 'sale' && ageDays > PROMOTION_SEED_DAY_COUNT;
-  const clicks = wasPromoted ? Math.round(views * (0.08 + 0.1 * getNoise(id, day, 'clicks'))) : 0;
-  const leads = getNoise(id, day, 'leads') < views * 0.008 ? 1 : 0;
-  return { views, clicks, leads, spendFen: clicks * BID_FEN };
+  const clicks = wasPromoted ? Math.round(views * (0.05 + 0.1 * getNoise(id, day, 'clicks'))) : 0;
+  return { views, clicks, spendFen: clicks * BID_FEN };
 }
 
-async function seedCounters({ db, getNowMs }: SeedContext, agentId: string): Promise<void> {
+async function seedHistory(context: SeedContext, agentId: string): Promise<void> {
+  const { db, getNowMs } = context;
   const today = getShanghaiDay(getNowMs());
   const listings = await queryRecords({ db }, QUERIES.listingsWithStatus, [agentId, ['published', 'paused', 'traded']]);
-  const increments = listDaysUntil(today, DAY_COUNT).map((day) => {
+  const days = listDaysUntil(today, DAY_COUNT);
+  const increments = days.map((day) => {
     const entries = listings.map((listing) => [listing.id, buildCounters(listing, day, countDaysBetween(day, today))]);
     return { agentId, day, byListing: Object.fromEntries(entries) };
   });
@@ -47,12 +49,13 @@ async function seedCounters({ db, getNowMs }: SeedContext, agentId: string): Pro
   for (const increment of increments) incrementDailyStats(db, batch, increment);
   incrementListingStats(db, batch, { agentId, byListing: Object.fromEntries(sumByListing(increments)) });
   await batch.commit();
+  await seedLeadHistory(context, agentId, listings, days);
 }
 
 export async function seedStatistics(context: SeedContext): Promise<void> {
   await Promise.all([
     pullMarketStats(context),
-    ...Object.values(DEMO_AGENTS).map(({ id }) => seedCounters(context, id)),
+    ...Object.values(DEMO_AGENTS).map(({ id }) => seedHistory(context, id)),
   ]);
   await raiseAlerts(context);
 }
