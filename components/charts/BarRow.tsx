@@ -39,4 +39,4 @@ export function BarRow({ label, fraction, value, note, isHighlighted }: BarRowPr
   );
 }
 
-const styles = StyleSheet.create({ label: { width: '25%' }, value: { width: '22%' }, note: { width: '16%' } });
+const styles = StyleSheet.create({ label: { width: '24%' }, value: { width: '21%' }, note: { width: '15%' } });

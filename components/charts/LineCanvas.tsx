@@ -45,7 +45,14 @@ export function LineCanvas({
         <Circle key={index} cx={getX(index)} cy={getY(values[index] ?? 0)} r={2.5} fill={colors.brand} />
       ))}
       {hasCursor && (
-        <Line x1={markerX} x2={markerX} y1={0} y2={frame.bottom} stroke={colors.tertiary} strokeDasharray={[3, 3]} />
+        <Line
+          x1={markerX}
+          x2={markerX}
+          y1={frame.top}
+          y2={frame.bottom}
+          stroke={colors.tertiary}
+          strokeDasharray={[3, 3]}
+        />
       )}
       {markerValue !== null && (
         <Circle

@@ -102,7 +102,7 @@ export function LinePlot({
             ))}
             {listLabelIndexes(points.length, timeLabelCount).map((index) => (
               <AnchoredLabel key={index} centerX={geometry.getX(index)} chartWidth={width} style={styles.timeLabel}>
-                <Text {...AXIS_TEXT}>{points[index]?.label}</Text>
+                <Text {...AXIS_TEXT}>{points[index]?.axisLabel ?? points[index]?.label}</Text>
               </AnchoredLabel>
             ))}
             {hasSelection && (

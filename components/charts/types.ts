@@ -1,5 +1,7 @@
 export interface ChartPoint {
   label: string;
+  /** A shorter form of `label` for the time axis. */
+  axisLabel?: string;
   /** Null is a gap. */
   value: number | null;
 }

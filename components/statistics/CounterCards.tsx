@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { spacing } from '@/constants/tokens';
 import { FEN_PER_YUAN } from '@/domain/parsing/numbers';
 import { getChangePercent } from '@/domain/statistics/arithmetic';
 import { COUNTER_NAMES, type CounterName } from '@/domain/statistics/counters';
@@ -53,7 +52,7 @@ export function CounterTiles({
               <Text variant="secondary" color={isSelected ? 'brand' : 'tertiary'}>
                 {title}
               </Text>
-              <Row align="baseline" wrap style={styles.figures}>
+              <Row gap="xs" align="baseline" justify="space-between" wrap>
                 <Text variant="price">{valueText}</Text>
                 <ChangeText percent={changePercent} isNeutral={name === 'spendFen'} />
               </Row>
@@ -96,5 +95,4 @@ const useStyles = createStyles((colors) => ({
   tile: { flexGrow: 1, flexBasis: '40%' },
   card: { flexGrow: 1 },
   selectedCard: { borderColor: colors.brand },
-  figures: { columnGap: spacing.sm },
 }));

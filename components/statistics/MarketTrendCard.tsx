@@ -18,6 +18,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const TILE_MONTH_COUNT = 8;
+const MONTHS_PER_YEAR = 12;
 
 interface MetricProps {
   trend: MarketMonth[];
@@ -36,6 +37,7 @@ export function MarketTrendCard(props: MetricProps & { region: string }): ReactN
   const title = t(`statistics.market.metrics.${getMetricKey(props)}`);
   const points = trend.map((entry) => ({
     label: formatMonth(entry.month, 'monthWithYear', language),
+    axisLabel: trend.length > MONTHS_PER_YEAR ? entry.month : formatMonth(entry.month, 'month', language),
     value: entry[metric] ?? null,
   }));
   const lastPoint = points.at(-1);

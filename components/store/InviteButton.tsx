@@ -1,4 +1,3 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
@@ -13,13 +12,13 @@ import { useLanguage } from '@/lib/i18n';
 import { createStyles } from '@/lib/theme';
 
 import { Button } from '../ui/Button';
+import { CopyButton } from '../ui/CopyButton';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { ResourceFallback } from '../ui/ResourceView';
 import { Sheet } from '../ui/Sheet';
 import { CardsSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { showToast } from '../ui/Toast';
 
 function InvitationDetails(): ReactNode {
   const { t } = useTranslation();
@@ -35,11 +34,6 @@ function InvitationDetails(): ReactNode {
   const { code, expiresAt } = invitation.data;
   const expiry = formatDayAndTime(expiresAt, nowMs, language);
 
-  function copyCode(): void {
-    Clipboard.setString(code);
-    showToast(t('common.copied'));
-  }
-
   return (
     <>
       <Column gap="xs" align="center" style={styles.codeBox}>
@@ -51,7 +45,7 @@ function InvitationDetails(): ReactNode {
         </Text>
       </Column>
       <Row gap="sm">
-        <Button fill icon="copy" variant="secondary" label={t('common.copy')} onPress={copyCode} />
+        <CopyButton label={t('common.copy')} text={code} />
         <Button
           fill
           icon="share2"

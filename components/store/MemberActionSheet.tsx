@@ -18,6 +18,7 @@ const RECORD_LINKS = [
   { name: 'listings', icon: 'building2', href: '/listings', isTab: true },
   { name: 'leads', icon: 'zap', href: '/clients?tab=leads', isTab: true },
   { name: 'clients', icon: 'users', href: '/clients?tab=clients', isTab: true },
+  { name: 'promotions', icon: 'megaphone', href: '/promotions', isTab: false },
   { name: 'deals', icon: 'handshake', href: '/deals', isTab: false },
 ] as const;
 

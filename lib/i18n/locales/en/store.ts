@@ -28,11 +28,12 @@ export const store = {
     listings: 'View listings',
     leads: 'View leads',
     clients: 'View clients',
+    promotions: 'View promotions',
     deals: 'View deals',
   },
   entry: {
     title: 'You work on your own',
-    message: 'Join your colleagues’ store or create one. Your listings and clients stay yours, also if you leave.',
+    message: 'Join your colleagues’ store or create one. Your listings and clients stay yours, even if you leave.',
     submit: {
       join: 'Join store',
       create: 'Create store',

@@ -28,6 +28,7 @@ export const store: Translation<typeof english> = {
     listings: '查看房源',
     leads: '查看线索',
     clients: '查看客源',
+    promotions: '查看推广',
     deals: '查看交易',
   },
   entry: {
