@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { SHANGHAI } from '@/domain/regions';
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
+
+import { buildClient, buildListing } from './builders';
+import { buildLead, buildViewing } from './clientBuilders';
+import { buildDeal } from './dealBuilders';
 
 /** Writes a store with the manager Chen Jing, the members Wang Lei and Li Na, and a valid invitation code. */
 export async function seedStore({ db, dependencies, seedAgent }) {
@@ -20,4 +24,24 @@ export async function seedStore({ db, dependencies, seedAgent }) {
     member: await seedAgent({ ...profile, name: 'Wang Lei' }),
     secondMember: await seedAgent({ ...profile, name: 'Li Na' }),
   };
+}
+
+/**
+ * Writes a listing, an unanswered lead, and a claimed lead with its client, viewing and done deal, all at `timeMs`.
+ * Returns the listing.
+ */
+export async function seedActivity({ dependencies, seedRecord }, agentId: string, timeMs = dependencies.getNowMs()) {
+  const listing = buildListing({ agentId, publishedAt: timeMs });
+  const client = buildClient({ agentId, createdAt: timeMs, firstContactAt: timeMs + 4 * MINUTE_MS });
+  const links = { agentId, clientId: client.id };
+  const deal = buildDeal({ ...links, listingId: listing.id, stage: 'done', commission: 60_000, completedAt: timeMs });
+  await Promise.all([
+    seedRecord('listings', listing),
+    seedRecord('clients', client),
+    seedRecord('leads', buildLead({ agentId, pushedAt: timeMs })),
+    seedRecord('leads', buildLead({ ...links, status: 'claimed', pushedAt: timeMs, claimedAt: timeMs })),
+    seedRecord('viewings', buildViewing({ ...links, listingIds: [listing.id], status: 'done', startAt: timeMs })),
+    seedRecord('deals', deal),
+  ]);
+  return listing;
 }
