@@ -8,12 +8,13 @@ import { changeListingStatus } from '../listings/setListingStatus';
 import { withdrawAgentCard } from '../partners/portalAgents';
 import { syncToPortal, toMicroseconds } from '../portal/portalSync';
 import { promotionPortalTarget } from '../promotions/promotionPortalTarget';
+import { livePortalTarget } from '../studio/portalTargets';
 
 async function assertPortalConfirmed(ref: DocumentReference): Promise<void> {
   if ((await ref.get()).get('portalSync.status') === 'failed') throw new Error(`The portal still holds ${ref.path}`);
 }
 
-/** Ends the agent's promotions and withdraws the listings and the card. Throws unless the portal confirms each. */
+/** Ends promotions and live sessions, and withdraws listings and the card. Throws unless the portal confirms each. */
 export async function withdrawFromPortal(dependencies: Dependencies, agentId: string): Promise<void> {
   const { db, partners } = dependencies;
 
@@ -39,6 +40,11 @@ export async function withdrawFromPortal(dependencies: Dependencies, agentId: st
   });
   await processRecords('listings', async (ref) => {
     await syncToPortal(dependencies, listingPortalTarget, ref, { isRetry: true });
+    await assertPortalConfirmed(ref);
+  });
+  await processRecords('liveSessions', async (ref) => {
+    await ref.update({ status: 'ended' });
+    await syncToPortal(dependencies, livePortalTarget, ref, { isRetry: true });
     await assertPortalConfirmed(ref);
   });
   await withdrawAgentCard(partners.portal, agentId, toMicroseconds(Timestamp.now()));

@@ -11,7 +11,7 @@ export async function putAgentCard(
   await portal.sendRequest({ method: 'PUT', path: `/agents/${agentId}`, body, replySchema: emptySchema });
 }
 
-/** The portal removes the card, and with it the agent's tours, live sessions and conversations. */
+/** The portal removes the card, and with it the agent's tours and conversations. */
 export async function withdrawAgentCard(portal: PartnerClient, agentId: string, version: number): Promise<void> {
   await portal.sendRequest({
     method: 'DELETE',
