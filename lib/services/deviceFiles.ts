@@ -20,8 +20,13 @@ export const deviceFiles: DeviceFiles = {
   },
   async readBase64(uri) {
     if (!uri.startsWith('http')) return new File(uri).base64();
-    const file = await File.downloadFileAsync(uri, new File(Paths.cache, Paths.basename(uri)), { idempotent: true });
-    return file.base64();
+    // A stored file never changes. It gets its cache name only once it is complete.
+    const cachedFile = new File(Paths.cache, Paths.basename(uri));
+    if (!cachedFile.exists) {
+      const download = await File.downloadFileAsync(uri, new File(Paths.cache, randomUUID()));
+      await download.move(cachedFile, { overwrite: true });
+    }
+    return cachedFile.base64();
   },
   async writeTemporaryFile(fileName, content) {
     const file = new File(Paths.cache, fileName);
