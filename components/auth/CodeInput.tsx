@@ -9,8 +9,14 @@ import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { BareInput } from '../ui/TextField';
 
+interface CodeInputProps {
+  code: string;
+  onChange: (code: string) => void;
+  autoFocus?: boolean;
+}
+
 /** Six boxes under one transparent input, so that paste and the system's code autofill work. */
-export function CodeInput({ code, onChange }: { code: string; onChange: (code: string) => void }): ReactNode {
+export function CodeInput({ code, onChange, autoFocus }: CodeInputProps): ReactNode {
   const { t } = useTranslation();
   const controlStyles = useControlStyles();
   return (
@@ -26,7 +32,7 @@ export function CodeInput({ code, onChange }: { code: string; onChange: (code: s
         aria-label={t('auth.code')}
         value={code}
         onChangeText={(text) => onChange(normalizeCode(text).slice(0, CODE_LENGTH))}
-        autoFocus
+        autoFocus={autoFocus}
         caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -56,7 +56,7 @@ export function CodeStep({ codeRequest, resendAtMs }: { codeRequest: CodeRequest
           <TextButton label={t('auth.changePhone')} onPress={changePhone} />
         </Row>
       </Column>
-      <CodeInput code={code} onChange={changeCode} />
+      <CodeInput autoFocus code={code} onChange={changeCode} />
       <RequestError error={verification.error} onRetry={() => submitCode(code)} />
       <RequestError error={codeRequest.error} onRetry={resendCode} />
       <Button

@@ -13,8 +13,8 @@ export interface LayoutProps extends ViewProps {
   wrap?: boolean;
 }
 
-export function Column({ gap = 'none', align, justify, fill, wrap, style, ...props }: LayoutProps): ReactNode {
-  const layout: ViewStyle = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+export function Column({ gap, align, justify, fill, wrap, style, ...props }: LayoutProps): ReactNode {
+  const layout: ViewStyle = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
   return <View style={[layout, fill && { flex: 1 }, wrap && { flexWrap: 'wrap' }, style]} {...props} />;
 }
 

@@ -122,7 +122,6 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
           disabled={disabled}
           trackColor={trackColor}
           thumbColor={colors.onFill}
-          {...{ activeThumbColor: colors.onFill }}
         />
       }
     />

@@ -21,8 +21,8 @@ export async function seedDemoData(address: BackendAddress): Promise<void> {
   await seedClients(context);
   await seedStudio(context);
   await seedDeals(context);
-  await seedPromotions(context);
   await seedStatistics(context);
+  await seedPromotions(context);
   await seedAgenda(context);
   await seedChats(context);
   await seedLeads(context);

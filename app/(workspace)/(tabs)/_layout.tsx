@@ -55,6 +55,6 @@ export default function WorkspaceTabs(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
-  label: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '600' },
   badge: { fontSize: 11, fontWeight: '600', color: colors.onFill, backgroundColor: colors.alertFill },
 }));
