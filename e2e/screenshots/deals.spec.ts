@@ -33,6 +33,19 @@ defineScene('deal-done', {
   },
 });
 
+defineScene('deal-offline', {
+  async seedData() {
+    const { agentId, seedDeal, seedPromotion } = await seedDealParties(backend);
+    await seedPromotion();
+    return { agentId, url: `/deals/${(await seedDeal()).id}` };
+  },
+  async prepareScreen(page, t) {
+    await getControl(page, t('deals.promotion.pause.action')).waitFor();
+    await page.context().setOffline(true);
+    await getControl(page, t('deals.items.titleSearch'), 'checkbox').click();
+  },
+});
+
 defineScene('deal-cancel', {
   url: SALE_URL,
   async prepareScreen(page, t) {
@@ -89,4 +102,17 @@ defineScene('poster-gallery', {
 defineScene('poster-photos', {
   url: POSTER_URL,
   prepareScreen: (page, t) => getControl(page, t('poster.changePhoto')).click(),
+});
+
+defineScene('poster-without-photos', {
+  async seedData() {
+    const community = 'The Residences at Century Park Riverside Garden, Phase Three';
+    const { agentId, listing } = await seedDealParties(backend, {
+      status: 'draft',
+      photoUrls: [],
+      community,
+      price: 240_000_000,
+    });
+    return { agentId, url: `/listings/poster?id=${listing.id}` };
+  },
 });
