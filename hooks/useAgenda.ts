@@ -5,13 +5,9 @@ import type { Viewing } from '@/domain/agenda/viewing';
 import type { Client } from '@/domain/clients/client';
 import { getStageAfterBooking } from '@/domain/clients/stage';
 import type { RecordContent } from '@/domain/record';
-import { joinNames } from '@/lib/format/client';
-import { formatListingName } from '@/lib/format/listing';
-import { useLanguage } from '@/lib/i18n';
 import type { Scope } from '@/lib/sync/storeMembers';
 
 import { useAccount } from './useAccount';
-import { getOwnerScope } from './useClients';
 import { useToday } from './useNow';
 import { useRecords, type Resource } from './useRecords';
 
@@ -32,16 +28,6 @@ export function useAgendaItems(scope?: Scope): Resource<AgendaItem[]> {
 export function getAgendaItemUrl(item: AgendaItem): string {
   if (item.kind === 'viewing') return `/agenda/viewing?id=${item.viewing.id}`;
   return item.kind === 'deal' ? `/deals/${item.deal.id}` : `/clients/${item.client.id}`;
-}
-
-/** Returns the joined names of the listings of the agent who owns `record`. */
-export function useListingNames(record: { agentId: string }, listingIds: string[]): string {
-  const language = useLanguage();
-  const listings = useRecords('listings', getOwnerScope(record)).data;
-  const names = listings
-    .filter(({ id }) => listingIds.includes(id))
-    .map((listing) => formatListingName(listing, language));
-  return joinNames(names, language);
 }
 
 /** Booking moves the client to the viewing stage. Completing logs a visit that has the viewing's id. */

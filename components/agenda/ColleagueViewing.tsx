@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Viewing } from '@/domain/agenda/viewing';
-import { useListingNames } from '@/hooks/useAgenda';
+import { useListingNames } from '@/hooks/useListingsByIds';
 import { useNow } from '@/hooks/useNow';
 import { useRecord } from '@/hooks/useRecords';
 import { formatDayAndTime } from '@/lib/format/dates';

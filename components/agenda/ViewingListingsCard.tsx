@@ -6,6 +6,7 @@ import { MAX_VIEWING_LISTINGS, type ViewingFormValues } from '@/domain/agenda/vi
 import type { Client } from '@/domain/clients/client';
 import type { Listing } from '@/domain/listings/listing';
 import { useMatchingListings } from '@/hooks/useClients';
+import { useListingsByIds } from '@/hooks/useListingsByIds';
 import { useRecords } from '@/hooks/useRecords';
 import { formatListingName } from '@/lib/format/listing';
 import { useLanguage } from '@/lib/i18n';
@@ -38,11 +39,9 @@ export function ViewingListingsCard({ control, client }: ViewingListingsCardProp
   const { field, fieldState } = useController({ control, name: 'listingIds' });
   const [isPicking, setIsPicking] = useState(false);
   const selectedIds = field.value;
+  const selectedListings = useListingsByIds(selectedIds);
   const isFull = selectedIds.length >= MAX_VIEWING_LISTINGS;
-  const rows = new Set([
-    ...suggestions.map(({ listing }) => listing),
-    ...listings.filter(({ id }) => selectedIds.includes(id)),
-  ]);
+  const rows = new Set([...suggestions.map(({ listing }) => listing), ...selectedListings]);
 
   function toggleListing({ id }: Listing): void {
     field.onChange(toggleValue(selectedIds, id));

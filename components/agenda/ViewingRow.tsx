@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getViewingEndMs, type Viewing } from '@/domain/agenda/viewing';
-import { useListingNames } from '@/hooks/useAgenda';
+import { useListingNames } from '@/hooks/useListingsByIds';
 import { formatDayAndTime } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';

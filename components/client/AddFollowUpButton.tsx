@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FOLLOW_UP_TYPES, type Client } from '@/domain/clients/client';
 import { followUpFormSchema } from '@/domain/clients/forms';
-import { getShanghaiDay } from '@/domain/time';
 import { useAccount } from '@/hooks/useAccount';
 import { useAddFollowUp } from '@/hooks/useClients';
-import { useToday } from '@/hooks/useNow';
+import { useNow } from '@/hooks/useNow';
 
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -21,7 +20,7 @@ import { NextFollowUpField } from './NextFollowUpField';
 export function AddFollowUpButton({ client }: { client: Client }): ReactNode {
   const { t } = useTranslation();
   const { writer } = useAccount();
-  const today = useToday();
+  const nowMs = useNow();
   const addFollowUp = useAddFollowUp();
   const [isOpen, setIsOpen] = useState(false);
   const [nextFollowUpAt, setNextFollowUpAt] = useState<number | null>(null);
@@ -33,7 +32,7 @@ export function AddFollowUpButton({ client }: { client: Client }): ReactNode {
 
   function openSheet(): void {
     // This entry settles a follow-up that is due. A later one stays planned.
-    const isPlannedLater = getShanghaiDay(client.nextFollowUpAt ?? 0) > today;
+    const isPlannedLater = (client.nextFollowUpAt ?? 0) > nowMs;
     setNextFollowUpAt(isPlannedLater ? client.nextFollowUpAt : null);
     setIsOpen(true);
   }

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { EMPTY_CLIENT_CONTENT, type Client } from '@/domain/clients/client';
 import {
   buildClientFormSchema,
-  getBudgetUnit,
   toClientFormValues,
   type ClientFormOutput,
   type ClientFormValues,
 } from '@/domain/clients/forms';
+import { getInputPriceUnit } from '@/domain/parsing/priceUnit';
 import { useCheckPhone, useSaveClient } from '@/hooks/useClients';
 import { useRecords } from '@/hooks/useRecords';
 import { useLanguage } from '@/lib/i18n';
@@ -38,7 +38,7 @@ export function ClientForm({ client }: { client: Client | undefined }): ReactNod
   const [isPhoneRemoved, setIsPhoneRemoved] = useState(false);
   const { control, handleSubmit, setError } = useForm<ClientFormValues, unknown, ClientFormOutput>({
     resolver: (values, context, options) =>
-      zodResolver(buildClientFormSchema(getBudgetUnit(values.kind, language)))(values, context, options),
+      zodResolver(buildClientFormSchema(getInputPriceUnit(values.kind, language)))(values, context, options),
     mode: 'onTouched',
     defaultValues: toClientFormValues(baseClient ?? EMPTY_CLIENT_CONTENT, language),
   });

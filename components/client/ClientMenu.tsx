@@ -27,8 +27,8 @@ export function ClientMenu({ client }: { client: Client }): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteClient(client.id);
     goBack();
+    await deleteClient(client.id);
     showToast(t('clients.deleted'));
   }
 

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getBudgetUnit, type ClientFormOutput, type ClientFormValues } from '@/domain/clients/forms';
+import { type ClientFormOutput, type ClientFormValues } from '@/domain/clients/forms';
 import { LISTING_KINDS } from '@/domain/listings/listing';
+import { parsePrice } from '@/domain/parsing/numbers';
+import { getInputPriceUnit } from '@/domain/parsing/priceUnit';
 import { useProfile } from '@/hooks/useProfile';
+import { formatPrice } from '@/lib/format/money';
 import { useLanguage } from '@/lib/i18n';
 import { translateFieldError } from '@/lib/i18n/errorMessages';
 
@@ -15,20 +18,38 @@ import { Row } from '../ui/Layout';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
-const BUDGET_FIELDS = ['budgetMin', 'budgetMax'] as const;
 const SIZE_FIELDS = ['rooms', 'areaMinM2', 'areaMaxM2'] as const;
 
-export function ClientNeedsFields({
-  control,
-}: {
+interface ClientFieldProps {
   control: Control<ClientFormValues, unknown, ClientFormOutput>;
-}): ReactNode {
+}
+
+/** The hint repeats an amount in yuan with separators, so that a missing zero is noticed. */
+function BudgetField({ control, name }: ClientFieldProps & { name: 'budgetMin' | 'budgetMax' }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const [kind, text] = useWatch({ control, name: ['kind', name] });
+  const unit = getInputPriceUnit(kind, language);
+  const yuan = parsePrice(text, unit);
+
+  return (
+    <FormTextField
+      control={control}
+      name={name}
+      label={t(`clients.fields.${name}`)}
+      suffix={t(`clients.units.${unit === 'wan' ? unit : kind}`)}
+      hint={yuan && unit === 'yuan' ? formatPrice(yuan, kind, language) : undefined}
+      inputMode="decimal"
+      fill
+    />
+  );
+}
+
+export function ClientNeedsFields({ control }: ClientFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { city } = useProfile();
   const kind = useController({ control, name: 'kind' }).field;
   const districts = useController({ control, name: 'districts' });
-  const budgetSuffix = t(`clients.units.${getBudgetUnit(kind.value, language) === 'wan' ? 'wan' : kind.value}`);
 
   return (
     <Card>
@@ -39,17 +60,8 @@ export function ClientNeedsFields({
         onChange={kind.onChange}
       />
       <Row gap="sm" align="flex-start">
-        {BUDGET_FIELDS.map((name) => (
-          <FormTextField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`clients.fields.${name}`)}
-            suffix={budgetSuffix}
-            inputMode="decimal"
-            fill
-          />
-        ))}
+        <BudgetField control={control} name="budgetMin" />
+        <BudgetField control={control} name="budgetMax" />
       </Row>
       <Row gap="sm" align="flex-start">
         {SIZE_FIELDS.map((name) => (

@@ -48,7 +48,7 @@ export function MatchingListingsSection({ client }: { client: Client }): ReactNo
   if (status !== 'ready') return null;
 
   const seeAllAction = {
-    label: t('clients.seeAll', { total: matches.length }),
+    label: t('clients.seeAll', { count: matches.length }),
     onPress: () => router.push(`/clients/matching-listings?clientId=${client.id}`),
   };
   const editAction = { label: t('clients.editNeeds'), onPress: () => router.push(`/clients/edit?id=${client.id}`) };

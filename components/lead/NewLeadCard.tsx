@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { BROWSING_EVENT_TYPES, LEAD_TTL_MS, type Lead } from '@/domain/leads/lead';
 import { getRegionName } from '@/domain/regions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { getOwnerScope } from '@/hooks/useClients';
 import { useIsOnline } from '@/hooks/useConnection';
-import { useRecords } from '@/hooks/useRecords';
+import { useListingsByIds } from '@/hooks/useListingsByIds';
 import { useIsOwner } from '@/hooks/useScope';
 import { formatTimeAgo } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/text';
@@ -70,10 +69,7 @@ export function NewLeadCard({ lead, nowMs }: { lead: Lead; nowMs: number }): Rea
   const { t } = useTranslation();
   const language = useLanguage();
   const isOwner = useIsOwner(lead);
-  const listings = useRecords('listings', getOwnerScope(lead)).data;
-  const matchedListings = lead.matchedListingIds.flatMap(
-    (listingId) => listings.find(({ id, status }) => id === listingId && status === 'published') ?? [],
-  );
+  const matchedListings = useListingsByIds(lead.matchedListingIds, lead).filter(({ status }) => status === 'published');
   const activity = joinFacts(
     BROWSING_EVENT_TYPES.map((type) => {
       const count = lead.eventCounts?.[type] ?? 0;

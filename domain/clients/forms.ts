@@ -2,9 +2,9 @@ import * as z from 'zod/mini';
 
 import { contactPhoneSchema } from '../contacts/contracts';
 import type { Language } from '../language';
-import type { ListingKind } from '../listings/listing';
 import { buildNumberField } from '../parsing/fields';
 import { formatPriceInput, parseArea, parseNumber, parsePrice, type PriceUnit } from '../parsing/numbers';
+import { getInputPriceUnit } from '../parsing/priceUnit';
 import { buildTextSchema } from '../schemas';
 import { clientContentSchema, FOLLOW_UP_TYPES, type ClientContent } from './client';
 
@@ -18,10 +18,6 @@ export interface ClientFormOutput extends Omit<ClientContent, 'stage' | 'lostRea
 export type ClientFormValues = Omit<ClientFormOutput, NumericField> & Record<NumericField, string>;
 
 const { shape } = clientContentSchema;
-
-export function getBudgetUnit(kind: ListingKind, language: Language): PriceUnit {
-  return kind === 'sale' && language === 'zh' ? 'wan' : 'yuan';
-}
 
 function isOrderedRange(minimum: number | null, maximum: number | null): boolean {
   return typeof minimum !== 'number' || typeof maximum !== 'number' || minimum <= maximum;
@@ -57,7 +53,7 @@ export function buildClientFormSchema(budgetUnit: PriceUnit): z.ZodMiniType<Clie
 
 export function toClientFormValues(client: ClientContent, language: Language): ClientFormValues {
   const { name, kind, districts, notes } = client;
-  const budgetUnit = getBudgetUnit(kind, language);
+  const budgetUnit = getInputPriceUnit(kind, language);
   return {
     name,
     phone: '',

@@ -36,7 +36,8 @@ export function formatNeeds(needs: Needs, language: Language): string {
 }
 
 export function formatMatchReasons({ reasons }: Pick<Match, 'reasons'>, language: Language): string {
-  return joinFacts(reasons.map((reason) => i18n.t(`clients.reasons.${reason}`, { lng: language })));
+  const labels = reasons.map((reason) => i18n.t(`clients.reasons.${reason}`, { lng: language }));
+  return joinNames(labels, language);
 }
 
 export function formatAgendaTitle(item: AgendaItem, language: Language): string {

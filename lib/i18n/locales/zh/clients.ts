@@ -91,7 +91,7 @@ export const clients: Translation<typeof english> = {
   matchingListings: '匹配房源',
   matchingClients: '匹配客户',
   matchingClientCount_other: '{{count}}位匹配客户',
-  seeAll: '全部{{total}}套',
+  seeAll_other: '全部{{count}}套',
   noMatchingListings: '还没有合适的在架房源',
   matchingCriteria: '匹配依据是客户的意向区域、预算、居室和面积。',
   noMatchingClients: '还没有客户匹配这套房源',
