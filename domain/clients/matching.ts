@@ -107,12 +107,13 @@ export function getPriceBeforeCut({
 
 /** Lists the active clients whom `listing` fits: those gained by a price cut first, then best first. */
 export function listMatchingClients(listing: Listing, clients: Client[]): ClientMatch[] {
-  const listingBeforeCut = { ...listing, price: getPriceBeforeCut(listing) ?? listing.price };
+  const listingBeforeCut = { ...listing, price: getPriceBeforeCut(listing) };
   const matches: ClientMatch[] = [];
   for (const client of clients) {
     const match = isClientActive(client) && matchListing(client, listing);
     if (!match) continue;
-    const fitsSincePriceCut = match.score > (matchListing(client, listingBeforeCut)?.score ?? 0);
+    const fitsSincePriceCut =
+      listingBeforeCut.price !== null && match.score > (matchListing(client, listingBeforeCut)?.score ?? 0);
     matches.push({ id: client.id, client, fitsSincePriceCut, ...match });
   }
   return matches.sort(
