@@ -5,7 +5,7 @@ import { BareInput } from '../ui/TextField';
 
 /** A text input that starts one line high and grows to five. */
 export function GrowingInput(props: Omit<ComponentProps<typeof BareInput>, 'style'>): ReactNode {
-  return <BareInput multiline numberOfLines={props.value ? undefined : 1} style={styles.input} {...props} />;
+  return <BareInput multiline style={styles.input} {...props} />;
 }
 
 const styles = StyleSheet.create({ input: { maxHeight: 124, paddingTop: 10, paddingBottom: 10 } });

@@ -38,7 +38,7 @@ export const calls: Translation<typeof english> = {
   },
   takeNote: '记笔记',
   addNote: '写跟进',
-  noteTitle: '通话记录',
+  noteTitle: '通话小结',
   note: '沟通内容',
   notePlaceholder: '这次聊了什么？',
   ownerNoteHint: '将保存到这套房源的内部备注。',
