@@ -49,6 +49,11 @@ export function listChangedFields(record: object, values: FieldValues): string[]
   return Object.keys(values).filter((field) => !isEqual(recordValues[field], values[field] ?? null));
 }
 
+export function isAppliedTo({ operation, changes }: PendingMutation, record: object | undefined): boolean {
+  if (!record) return operation === 'delete';
+  return operation === 'create' || (operation === 'update' && listChangedFields(record, changes).length === 0);
+}
+
 /** True when the server can never accept the mutation, so that Discard is the only choice. */
 export function isFailureFinal({ code }: MutationFailure): boolean {
   return FINAL_FAILURE_CODES.includes(code);

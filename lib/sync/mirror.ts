@@ -59,6 +59,27 @@ export class Mirror<Item extends OwnedRecord> {
     );
   }
 
+  /** Resolves to true once `isExpected` accepts the record, and to false after `timeoutMs`. */
+  waitForRecord(
+    recordId: string,
+    isExpected: (record: Item | undefined) => boolean,
+    timeoutMs: number,
+  ): Promise<boolean> {
+    if (isExpected(this.store.getState().recordsById.get(recordId))) return Promise.resolve(true);
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => finishWaiting(false), timeoutMs);
+      const unsubscribe = this.store.subscribe(({ recordsById }) => {
+        if (isExpected(recordsById.get(recordId))) finishWaiting(true);
+      });
+
+      function finishWaiting(isDelivered: boolean): void {
+        clearTimeout(timer);
+        unsubscribe();
+        resolve(isDelivered);
+      }
+    });
+  }
+
   /** Stores a record that was read outside the listener, unless the listener has delivered a newer version. */
   async putRecord(record: Item): Promise<void> {
     await this.loading;

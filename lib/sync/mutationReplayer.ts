@@ -1,6 +1,6 @@
 import { isMirrored } from '@/domain/collections';
 import type { OwnedRecord } from '@/domain/record';
-import { listWrittenStrings, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
+import { isAppliedTo, listWrittenStrings, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
 import { mustWaitFor } from '@/domain/sync/ordering';
 
 import { callFunctionByName } from '../api/callables';
@@ -15,6 +15,7 @@ import type { MutationQueue } from './mutationQueue';
 
 const FIRST_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 30_000;
+const LISTENER_TIMEOUT_MS = 1500;
 
 interface ReplayerDependencies {
   firebase: Firebase;
@@ -83,13 +84,25 @@ export class MutationReplayer {
     await (failure ? queue.markFailed(mutation.mutationId, failure) : queue.removeMutation(mutation));
   }
 
-  /** The listener may not have delivered the write yet. Without this read the row would show its old values. */
-  private async refreshRecord({ collection, path }: PendingMutation): Promise<void> {
-    const { firebase, mirrors } = this.dependencies;
-    if (!isMirrored(collection)) return;
+  /**
+   * Waits until the mirror holds the write, so that removing the overlay does not show the old values. The document is
+   * read only when the listener is late or another write has replaced the values.
+   */
+  private async refreshRecord(localMutation: PendingMutation): Promise<void> {
+    const { firebase, mirrors, uploads } = this.dependencies;
+    const mutation = uploads.replaceLocalUris(localMutation);
+    const { collection, recordId, path } = mutation;
+    if (this.isClosed || !isMirrored(collection)) return;
+    const mirror = mirrors.getMirror(collection);
+    const isDelivered = await mirror.waitForRecord(
+      recordId,
+      (record) => isAppliedTo(mutation, record),
+      LISTENER_TIMEOUT_MS,
+    );
+    if (isDelivered || this.isClosed) return;
     try {
       const record = await fetchDocument<OwnedRecord>(firebase, path);
-      if (record && !this.isClosed) await mirrors.getMirror(collection).putRecord(record);
+      if (record && !this.isClosed) await mirror.putRecord(record);
     } catch (error) {
       if (isTransportError(error)) throw error;
     }
