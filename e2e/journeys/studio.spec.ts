@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { backend } from '@/__tests__/support/backend';
 import { postWebhook } from '@/__tests__/support/sandbox';
+import { seedOwnListing } from '@/__tests__/support/studioBackend';
 import {
   buildAudienceBody,
   buildRoom,
@@ -11,9 +12,13 @@ import {
 } from '@/__tests__/support/studioBuilders';
 
 import { fillField, getControl, getText, openApp, pickDemoFiles } from '../support/preview';
-import { addDoor, getHotspot, pickSweepPanorama, seedOwnListing, waitForPanorama } from '../support/studio';
+import { addDoor, getHotspot, pickSweepPanorama, waitForPanorama } from '../support/studio';
 
 const MARKUP_NAME = '<img src=x> Kitchen';
+
+async function readHotspotX(page) {
+  return (await getHotspot(page, 'Kitchen').boundingBox()).x;
+}
 
 test('builds a tour from three panoramas and moves between rooms by hotspot', async ({ page }) => {
   await openApp(page, { agentId: (await seedOwnListing()).agentId, url: '/studio' });
@@ -62,17 +67,38 @@ test('turns the view on a drag without adding a door', async ({ page }) => {
   const { listingId, agentId } = await backend.seedRecord('vrTours', buildTour(await seedOwnListing()));
   await openApp(page, { agentId, url: `/studio/tour-editor?listingId=${listingId}` });
   await getControl(page, 'Doors', 'tab').click();
-  const readHotspotX = async () => (await getHotspot(page, 'Kitchen').boundingBox()).x;
-  const initialX = await readHotspotX();
+  const initialX = await readHotspotX(page);
 
   await page.mouse.move(200, 300);
   await page.mouse.down();
   await page.mouse.move(120, 300, { steps: 4 });
-  await expect.poll(readHotspotX).toBeLessThan(initialX - 40);
+  await expect.poll(() => readHotspotX(page)).toBeLessThan(initialX - 40);
   await page.mouse.up();
 
   await getControl(page, 'Kitchen', 'tab').click();
   await expect(getText(page, 'Where does this door lead?')).toBeHidden();
+});
+
+test.describe('with a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('zooms in on a pinch', async ({ page }) => {
+    const { id, agentId } = await backend.seedRecord('vrTours', buildTour(await seedOwnListing()));
+    await openApp(page, { agentId, url: `/studio/tour-viewer?tourId=${id}` });
+    const initialX = await readHotspotX(page);
+    const session = await page.context().newCDPSession(page);
+
+    for (const [type, offset] of [
+      ['touchStart', 40],
+      ['touchMove', 90],
+      ['touchMove', 160],
+    ]) {
+      const touchPoints = [-offset, offset].map((distance) => ({ x: 100, y: 420 + distance }));
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+
+    await expect.poll(() => readHotspotX(page)).toBeGreaterThan(initialX + 15);
+  });
 });
 
 test('shows the error state for a panorama that cannot be decoded', async ({ page }) => {

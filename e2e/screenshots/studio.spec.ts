@@ -1,10 +1,11 @@
 import { backend } from '@/__tests__/support/backend';
 import { postWebhook, SANDBOX_URL, setFault } from '@/__tests__/support/sandbox';
+import { seedOwnListing } from '@/__tests__/support/studioBackend';
 import { buildAudienceBody, buildLiveSession } from '@/__tests__/support/studioBuilders';
 
 import { getControl, getText, pickDemoFiles } from '../support/preview';
 import { defineScene } from '../support/scene';
-import { pickSweepPanorama, seedOwnListing, waitForPanorama } from '../support/studio';
+import { pickSweepPanorama, waitForPanorama } from '../support/studio';
 
 const TOUR_VIEWER_URL = '/studio/tour-viewer?tourId=tour-riverside-garden';
 

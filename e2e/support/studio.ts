@@ -1,15 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { backend } from '@/__tests__/support/backend';
-import { buildListing } from '@/__tests__/support/builders';
 import { buildRoom } from '@/__tests__/support/studioBuilders';
 
 import { getControl } from './preview';
-
-export async function seedOwnListing(overrides = {}) {
-  const { id: agentId } = await backend.seedAgent();
-  return backend.seedRecord('listings', buildListing({ agentId, ...overrides }));
-}
 
 export function getHotspot(page: Page, roomName: string) {
   return page.frameLocator('iframe').getByRole('button', { name: roomName, exact: true });
