@@ -17,25 +17,19 @@ import { Notice } from '../ui/Notice';
 import { useDealParties } from './useDealParties';
 import { useDealPromotion } from './useDealPromotion';
 
-/** An online edit is pending only for a moment, so it gets no notice: that would move the checklist under the finger. */
-function DraftNotice({ deal }: { deal: Deal }): ReactNode {
+/** Explains an edit that the server refused. Queued edits are reported by the connection banner. */
+function FailedDraftNotice({ deal }: { deal: Deal }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const drafts = usePendingMutations().filter(({ recordId }) => recordId === deal.id);
-  const failure = drafts.find((draft) => draft.failure)?.failure;
+  const failure = usePendingMutations().find((draft) => draft.recordId === deal.id && draft.failure)?.failure;
 
-  if (failure) {
-    return (
-      <Notice
-        tone="error"
-        icon="cloudAlert"
-        message={translateErrorCode(t, failure.code, failure.parameters)}
-        action={{ label: t('deals.review'), onPress: () => router.push('/sync') }}
-      />
-    );
-  }
+  if (!failure) return null;
   return (
-    !isOnline && drafts.length > 0 && <Notice tone="warning" icon="cloudUpload" message={t('common.draftSaved')} />
+    <Notice
+      tone="error"
+      icon="cloudAlert"
+      message={translateErrorCode(t, failure.code, failure.parameters)}
+      action={{ label: t('deals.review'), onPress: () => router.push('/sync') }}
+    />
   );
 }
 
@@ -108,7 +102,7 @@ function CompetingDeals({ deal }: { deal: Deal }): ReactNode {
 export function DealNotices({ deal }: { deal: Deal }): ReactNode {
   return (
     <>
-      <DraftNotice deal={deal} />
+      <FailedDraftNotice deal={deal} />
       <OutcomeNotice deal={deal} />
       <PromotionNotice deal={deal} />
       <CompetingDeals deal={deal} />
