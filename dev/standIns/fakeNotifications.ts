@@ -4,7 +4,6 @@ export interface FakeNotifications extends Notifications {
   state: { permission: PermissionStatus; promptAnswer: PermissionStatus; deviceToken: string; reminders: Reminder[] };
   /** Taps a notification. Called before the app listens, it acts as the notification that launched the app. */
   openUrl: (url: string) => void;
-  revokeDeviceToken(): Promise<void>;
 }
 
 export function createFakeNotifications(deviceToken: string): FakeNotifications {

@@ -13,7 +13,7 @@ async function createChannel(): Promise<void> {
   });
 }
 
-export function createNotifications(): Notifications & { revokeDeviceToken(): Promise<void> } {
+export function createNotifications(): Notifications {
   ExpoNotifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
