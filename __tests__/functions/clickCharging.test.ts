@@ -101,6 +101,15 @@ test.each(['missing', 'a/b', '..', '__name__', '推'.repeat(256)])(
   },
 );
 
+test('records a click on a deleted promotion without the former agentId', async () => {
+  const { backend, promotionId, sendClick, listCharges } = await setUpCharging();
+  await sendClick();
+  await backend.db.doc(`promotions/${promotionId}`).delete();
+
+  expect(await sendClick()).toMatchObject({ unchargedCount: 1 });
+  expect(await listCharges()).toHaveLength(1);
+});
+
 test('never charges the redelivery of an uncharged click', async () => {
   const { backend, sendClick } = await setUpCharging({ status: 'exhausted', spentTodayFen: 1000 });
   await sendClick({ portalClickId: 'C-1' });

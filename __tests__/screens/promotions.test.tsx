@@ -36,7 +36,7 @@ test('shows the ordering weight of a rental and what would raise it', async () =
 
   await fillField('Bid per click', '2');
 
-  expect(await screen.findByText('Rank weight 48. Add photos, up to 20, to reach 100.')).toBeVisible();
+  expect(await screen.findByText('Rank weight 48. Show 20 photos to reach 100.')).toBeVisible();
 });
 
 test('rejects a budget below the bid', async () => {

@@ -133,4 +133,28 @@ describe('push', () => {
 
     expect(await waitForDevices(agentId, 1)).toMatchObject([{ token: device.notifications.state.deviceToken }]);
   });
+
+  async function signOut({ isOnline }) {
+    const { id: agentId } = await backend.seedAgent();
+    const { device, setOnline } = await launchApp({ agentId, url: '/settings' });
+    const [{ token }] = await waitForDevices(agentId, 1);
+    await setOnline(isOnline);
+    await pressControl('Sign out');
+    await screen.findByText('Sign out?');
+    await pressControl('Sign out');
+    await screen.findByLabelText('Mobile number');
+    return { agentId, device, token };
+  }
+
+  test('removes the token from the server at sign-out', async () => {
+    const { agentId } = await signOut({ isOnline: true });
+
+    expect(await backend.listRecords('devices', agentId)).toEqual([]);
+  });
+
+  test('invalidates the token on the device at an offline sign-out', async () => {
+    const { device, token } = await signOut({ isOnline: false });
+
+    expect(await device.notifications.getDeviceToken()).not.toBe(token);
+  });
 });

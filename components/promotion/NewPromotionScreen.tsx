@@ -39,7 +39,7 @@ export function NewPromotionScreen({ listing }: { listing: Listing }): ReactNode
 
   async function submitTerms(terms: PromotionTerms): Promise<void> {
     const { status } = await startPromotion.mutateAsync({ promotionId, listingId: listing.id, ...terms });
-    playSuccessHaptic();
+    if (status === 'active') playSuccessHaptic();
     showToast(t(`promotions.results.${status}`));
     await offerPushPermission();
   }

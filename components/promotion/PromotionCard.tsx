@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { spacing, type Tone } from '@/constants/tokens';
 import type { Promotion, PromotionStatus } from '@/domain/promotions/promotion';
-import { countPromotionLeads, getCostPerLeadFen } from '@/domain/promotions/results';
+import { countPromotionLeads } from '@/domain/promotions/results';
+import { sumCounters } from '@/domain/statistics/counters';
+import { getCostPerLeadFen } from '@/domain/statistics/results';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useRecord } from '@/hooks/useRecords';
 import { useIsOwner } from '@/hooks/useScope';
@@ -75,7 +77,7 @@ function StatusReason({ promotion }: PromotionProps): ReactNode {
 function PromotionResults({ promotion }: PromotionProps): ReactNode {
   const { t } = useTranslation();
   const leadCount = countPromotionLeads(promotion, useRecord('listingStats', promotion.listingId).data);
-  const costPerLeadFen = getCostPerLeadFen(promotion.spentTotalFen, leadCount);
+  const costPerLeadFen = getCostPerLeadFen(sumCounters([{ spendFen: promotion.spentTotalFen, leads: leadCount }]));
   return (
     <StatRow
       stats={[

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getCostPerLeadFen } from '@/domain/promotions/results';
 import { sumCounters } from '@/domain/statistics/counters';
+import { getCostPerLeadFen } from '@/domain/statistics/results';
 import { useToday } from '@/hooks/useNow';
 import { useBalanceFen, useMonthStats } from '@/hooks/useWallet';
 import { formatFen, formatFenShort } from '@/lib/format/money';
@@ -47,7 +47,7 @@ export function BalanceCard(): ReactNode {
           { label: t('wallet.spentThisMonth'), value: formatSpend(monthTotals.spendFen) },
           {
             label: t('promotions.costPerLead'),
-            value: formatSpend(getCostPerLeadFen(monthTotals.spendFen, monthTotals.leads)),
+            value: formatSpend(getCostPerLeadFen(monthTotals)),
           },
         ]}
       />

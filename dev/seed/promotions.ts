@@ -1,10 +1,14 @@
+import type { Listing } from '@/domain/listings/listing';
 import { createPromotion, endPromotion, pausePromotion, rollOverPromotion } from '@/domain/promotions/lifecycle';
 import { PORTAL_CHANNELS, type Promotion } from '@/domain/promotions/promotion';
-import { addDays, DAY_MS, getDayStartMs, getShanghaiDay, HOUR_MS, listDaysUntil } from '@/domain/time';
+import { sumCounters } from '@/domain/statistics/counters';
+import { QUERIES } from '@/domain/statistics/queries';
+import { addDays, DAY_MS, getDayStartMs, getShanghaiDay, HOUR_MS, listDaysUntil, type Day } from '@/domain/time';
 import { hashId } from '@/functions/src/core/hash';
+import { queryRecords } from '@/functions/src/core/queries';
 import { buildDocument, requireOwnRecord } from '@/functions/src/core/records';
 import { refreshPlacement } from '@/functions/src/promotions/listingPromotion';
-import { modifyPromotion } from '@/functions/src/promotions/promotionRecords';
+import { modifyPromotion, readLeadCount } from '@/functions/src/promotions/promotionRecords';
 import { incrementStats } from '@/functions/src/statistics/incrementStats';
 
 import { DEMO_AGENTS } from './agents';
@@ -81,12 +85,19 @@ async function seedCharges({ db, getNowMs }: SeedContext, promotion: Promotion, 
   await batch.commit();
 }
 
+async function countLeadsBefore(context: SeedContext, { id, agentId }: Listing, day: Day): Promise<number> {
+  const dailyStats = await queryRecords(context, QUERIES.dailyStatsSince, [agentId, day]);
+  const { leads: laterLeadCount } = sumCounters(dailyStats.map(({ byListing }) => byListing?.[id] ?? {}));
+  return (await readLeadCount(context, id)) - laterLeadCount;
+}
+
 /** Returns the promotion's total spend in fen. */
 async function seedPromotion(context: SeedContext, agentId: string, seed: PromotionSeed): Promise<number> {
   const { listingId, clickCounts, transformPromotion = (promotion) => promotion, ...amounts } = seed;
   const today = getShanghaiDay(context.getNowMs());
   const listing = await requireOwnRecord(context, 'listings', listingId, agentId);
   const startMs = getDayStartMs(addDays(today, 1 - clickCounts.length));
+  const leadCount = await countLeadsBefore(context, listing, getShanghaiDay(startMs));
   const clickCount = clickCounts.reduce((total, count) => total + count, 0);
   const terms = { ...amounts, endDate: addDays(today, 21) };
   const promotion = await writeRecord(
@@ -94,7 +105,7 @@ async function seedPromotion(context: SeedContext, agentId: string, seed: Promot
     'promotions',
     { id: `${listingId}-promotion`, agentId },
     {
-      ...createPromotion(terms, { listing, balanceFen: Infinity, leadCount: 0 }, startMs),
+      ...createPromotion(terms, { listing, balanceFen: Infinity, leadCount }, startMs),
       status: 'active',
       rankBand: 'top10',
       spendDate: today,

@@ -5,8 +5,3 @@ import type { Promotion } from './promotion';
 export function countPromotionLeads(promotion: Promotion, listingStats: Counters | undefined): number {
   return Math.max(0, (promotion.leadCountAtEnd ?? listingStats?.leads ?? 0) - promotion.leadCountAtStart);
 }
-
-/** Returns null when `leadCount` is 0. */
-export function getCostPerLeadFen(spendFen: number, leadCount: number): number | null {
-  return leadCount > 0 ? Math.round(spendFen / leadCount) : null;
-}

@@ -50,7 +50,7 @@ export function registerPromotions({ router, pages, listings, address, acceptVer
     const bidPerClickFen = promotions.get(promotionId)?.bidPerClickFen;
     const click = { portalClickId: randomUUID(), promotionId, clickedAt: new Date(), channel, bidPerClickFen };
     const { status, text } = await sendWebhook(address, 'portalClickWebhook', { clicks: [click] });
-    const notice = `portalClickWebhook replied ${status} ${text}`;
+    const notice = `portalClickWebhook replied ${status} ${text.replaceAll(',', ', ')}`;
     response.redirect(303, `${RANKING_PAGE_PATH}?${new URLSearchParams({ kind, district, notice })}`);
   });
 

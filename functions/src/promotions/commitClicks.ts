@@ -75,7 +75,8 @@ function writeSettlement(context: TransactionContext, state: StoredState, settle
   for (const { click, listingId, amountFen, noChargeReason } of settledClicks) {
     const { portalClickId, promotionId, channel } = click;
     const charge: Omit<ClickCharge, 'id' | 'updatedAt'> = {
-      agentId,
+      // The owner cache can outlive an account, whose id must not reappear in the ledger.
+      agentId: noChargeReason === 'unknownPromotion' ? UNKNOWN_AGENT_ID : agentId,
       portalClickId,
       promotionId,
       listingId,

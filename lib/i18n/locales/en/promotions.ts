@@ -96,7 +96,7 @@ export const promotions = {
   lowerBid: 'Lower the bid',
   raiseBid: 'Raise the bid',
   weight: {
-    photos: 'Rank weight {{weight}}. Add photos, up to 20, to reach {{target}}.',
+    photos: 'Rank weight {{weight}}. Show 20 photos to reach {{target}}.',
     video: 'Rank weight {{weight}}. Add a video to reach {{target}}.',
     vr: 'Rank weight {{weight}}. Add a VR tour to reach {{target}}.',
     description: 'Rank weight {{weight}}. Describe it in 100 characters to reach {{target}}.',
