@@ -3,6 +3,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { fillField, launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
+import { buildLead } from '../support/clientBuilders';
 import { createDevice } from '../support/device';
 import { seedAdvertiser } from '../support/promotionBackend';
 import { buildClick } from '../support/promotionBuilders';
@@ -132,6 +133,18 @@ describe('push', () => {
     await pressControl('Turn on notifications');
 
     expect(await waitForDevices(agentId, 1)).toMatchObject([{ token: device.notifications.state.deviceToken }]);
+  });
+
+  test('shows leads in the inbox and registers no token when the permission is denied', async () => {
+    const { id: agentId } = await backend.seedAgent();
+    await backend.seedRecord('leads', buildLead({ agentId, pushedAt: Date.now() }));
+    const device = createDevice();
+    device.notifications.state.permission = 'denied';
+
+    await launchApp({ agentId, url: '/clients?tab=leads', device });
+
+    expect(await screen.findByRole('button', { name: 'Claim' })).toBeVisible();
+    expect(await backend.listRecords('devices', agentId)).toEqual([]);
   });
 
   async function signOut({ isOnline }) {
