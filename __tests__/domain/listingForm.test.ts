@@ -31,6 +31,7 @@ describe('readListingContent', () => {
     ['rooms', '３室', 3],
     ['halls', '0', 0],
     ['floor', 'B2', -2],
+    ['floor', '负一楼', -1],
     ['floor', '地下1层', -1],
     ['floor', '−1', -1],
     ['floor', '12F', 12],

@@ -17,6 +17,7 @@ import { Screen, ScrollBody } from '../ui/Screen';
 import { useConfirm } from '../ui/SheetProvider';
 import { CardsSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { BasicFieldsCard } from './BasicFieldsCard';
 import { DescriptionCard } from './DescriptionCard';
 import { DetailsCard } from './DetailsCard';
 import { LeaveGuard } from './LeaveGuard';
@@ -24,7 +25,6 @@ import { LocationCard } from './LocationCard';
 import { MediaCard } from './MediaCard';
 import { PhotosCard } from './PhotosCard';
 import { PrivateCard } from './PrivateCard';
-import { PropertyCard } from './PropertyCard';
 import { QualityCard } from './QualityCard';
 import { SECTION_NAMES, useSectionScroll, type SectionName } from './useSectionScroll';
 import { useSubmitListing } from './useSubmitListing';
@@ -82,7 +82,7 @@ function EditorForm({ title, listing, restoredEdits }: EditorFormProps): ReactNo
 
   const sections: Record<SectionName, ReactNode> = {
     photos: <PhotosCard form={form} photoImport={photoImport} />,
-    property: <PropertyCard form={form} listingId={listingId} />,
+    property: <BasicFieldsCard form={form} listingId={listingId} />,
     description: <DescriptionCard form={form} />,
     media: <MediaCard form={form} listingId={listingId} ensureListingExists={ensureListingExists} />,
     details: <DetailsCard form={form} />,

@@ -33,7 +33,7 @@ export function PhotoTile({ photo, label, isCover, onPress }: PhotoTileProps): R
 
   return (
     <Touchable label={label} aria-valuetext={t(`listingEditor.photos.statuses.${status}`)} onPress={onPress}>
-      <Photo uri={photo.thumbnailUrl} style={styles.tile}>
+      <Photo uri={photo.thumbnailUrl} style={[styles.tile, styles.photo]}>
         {(status === 'uploading' || status === 'failed') && (
           <View style={[StyleSheet.absoluteFill, styles.scrim]}>
             {status === 'failed' ? (
@@ -82,6 +82,8 @@ export function FailedUploadsNotice({ uris }: { uris: string[] }): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   tile: { width: '100%', aspectRatio: 1, borderRadius: radius.control },
+  // The drag gesture belongs to the tile, not to the image inside it.
+  photo: { pointerEvents: 'none' },
   addTile: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, backgroundColor: colors.brandTint },
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   waitingMark: {

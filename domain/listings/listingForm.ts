@@ -9,6 +9,7 @@ import {
   parsePrice,
   type PriceUnit,
 } from '../parsing/numbers';
+import { parseFloor } from '../parsing/property';
 import { pickFields } from '../sync/mutation';
 import { listInapplicableFields } from './applicableFields';
 import {
@@ -43,14 +44,14 @@ export function isMaskedPhone(text: string): boolean {
   return /^[+\d]{0,3}\*{4}\d{4}$/.test(text);
 }
 
-/** Parses `3室`, `共18层` or `2009年`, and `B1`, `地下1层` or `负1楼` as a negative floor. */
+/** Parses `3室`, `共18层` or `2009年`. */
 function parseCount(text: string): number | null {
-  const signedText = normalizeValueText(text).replace(/^(b|地下|负)(?=\d)/, '-');
-  return parseNumber(signedText.replace(/^[共第]?(-?[\d.]+)(室|房|厅|卫|层|楼|f|年建?)?$/, '$1'));
+  return parseNumber(normalizeValueText(text).replace(/^共?(-?[\d.]+)(室|房|厅|卫|层|楼|f|年建?)?$/, '$1'));
 }
 
 function parseNumberField(values: ListingFormValues, field: NumberField): number | null {
   if (field === 'price') return parsePrice(values.price, getPriceUnit(values));
+  if (field === 'floor') return parseFloor(values.floor)?.floor ?? parseCount(values.floor);
   return field === 'areaM2' ? parseArea(values.areaM2) : parseCount(values[field]);
 }
 

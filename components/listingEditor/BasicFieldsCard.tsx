@@ -63,7 +63,7 @@ function LayoutFields({ form }: SectionProps): ReactNode {
   );
 }
 
-export function PropertyCard({ form, listingId }: SectionProps & { listingId: string }): ReactNode {
+export function BasicFieldsCard({ form, listingId }: SectionProps & { listingId: string }): ReactNode {
   const { t } = useTranslation();
   const kind = useController({ control: form.control, name: 'kind' }).field;
   const propertyType = useController({ control: form.control, name: 'propertyType' }).field;
