@@ -1,5 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
-import { copyFileSync, createWriteStream, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, createWriteStream, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -27,15 +27,6 @@ async function buildFunctions(outputDirectory: string, shouldWatch: boolean): Pr
   copyFileSync(path.join(REPOSITORY_ROOT, 'functions/package.json'), path.join(outputDirectory, 'package.json'));
 }
 
-function joinRuleFragments(): void {
-  const directory = path.join(REPOSITORY_ROOT, 'rules');
-  const body = readdirSync(directory)
-    .map((name) => readFileSync(path.join(directory, name), 'utf8'))
-    .join('\n');
-  const rules = `rules_version = '2';\n\n// Whatever no rule allows is denied, which covers every server-only collection.\nservice cloud.firestore {\n  match /databases/{database}/documents {\n${body}  }\n}\n`;
-  writeFileSync(path.join(REPOSITORY_ROOT, 'firestore.rules'), rules);
-}
-
 async function writeFirebaseConfig(runDirectory: string, { host, ports }: BackendAddress): Promise<void> {
   const emulators: Record<string, unknown> = {
     auth: { host, port: ports.auth },
@@ -53,7 +44,6 @@ async function writeFirebaseConfig(runDirectory: string, { host, ports }: Backen
     emulators,
   };
   writeFileSync(path.join(runDirectory, 'firebase.json'), JSON.stringify(config));
-  joinRuleFragments();
   copyFileSync(path.join(REPOSITORY_ROOT, 'firestore.rules'), path.join(runDirectory, 'firestore.rules'));
 }
 
