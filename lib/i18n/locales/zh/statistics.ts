@@ -68,9 +68,9 @@ export const statistics: Translation<typeof english> = {
     conversion: '转化率',
     bestListings: '房源效果排行',
     counts: {
-      views_other: '浏览 {{total}}',
-      clicks_other: '点击 {{total}}',
-      leads_other: '线索 {{total}}',
+      views_other: '浏览\u00a0{{total}}',
+      clicks_other: '点击\u00a0{{total}}',
+      leads_other: '线索\u00a0{{total}}',
     },
     emptyTitle: '近{{dayCount}}天暂无数据',
     emptyMessage: '房源发布并被买家看到后，这里会显示浏览、点击和线索。',
