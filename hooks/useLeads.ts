@@ -27,14 +27,14 @@ export function useInboxLeads(scope: Scope): Resource<Lead[]> {
 /** Returns a function that claims a lead and resolves to the id of its client. */
 export function useClaimLead(): (lead: Lead) => Promise<string> {
   const { firebase } = useServices();
-  const { mirrors } = useAccount();
+  const clientMirror = useAccount().mirrors.getMirror('clients');
   const { mutateAsync: claimLead } = useCallable(claimLeadContract);
 
   return async (lead) => {
     const { clientId } = await claimLead({ leadId: lead.id });
     // The next screen needs the client before the listener may have delivered it. A failed read only delays that.
     const client = await fetchDocument<Client>(firebase, `clients/${clientId}`).catch(() => undefined);
-    if (client) await mirrors.getMirror('clients').putRecord(client);
+    if (client) await clientMirror.putRecord(client);
     return clientId;
   };
 }

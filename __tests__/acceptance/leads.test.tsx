@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { claimLeadContract } from '@/domain/leads/contracts';
 import { HOUR_MS } from '@/domain/time';
@@ -63,6 +63,24 @@ test('shows an arriving lead with its matched listing, without a refresh', async
 
   expect(await screen.findByText('Buying · ¥8M–10M')).toBeVisible();
   expect(await screen.findByRole('button', { name: 'Riverside Garden' })).toBeVisible();
+});
+
+test('Call claims the lead and places a call', async () => {
+  const { agent } = await setUpInbox();
+
+  await pressControl('Claim and call');
+
+  await waitFor(async () => expect(await backend.listRecords('calls', agent.id)).toHaveLength(1));
+  expect(await backend.listRecords('leads', agent.id)).toMatchObject([{ status: 'claimed' }]);
+});
+
+test('Chat claims the lead and opens the thread', async () => {
+  const { agent } = await setUpInbox();
+
+  await pressControl('Claim and chat');
+
+  expect(await screen.findByLabelText('Message')).toBeVisible();
+  expect(await backend.listRecords('leads', agent.id)).toMatchObject([{ status: 'claimed' }]);
 });
 
 test('dismisses a lead', async () => {

@@ -5,6 +5,7 @@ import { buildListing } from '@/__tests__/support/builders';
 import { reserveDistrict } from '@/__tests__/support/leads';
 import { SANDBOX_URL } from '@/__tests__/support/sandbox';
 import { waitUntil } from '@/__tests__/support/waitUntil';
+import { getCityOfDistrict } from '@/domain/regions';
 
 import { getControl, getText, openApp } from '../support/preview';
 
@@ -13,7 +14,7 @@ async function openInboxAndSandbox(page) {
   const { id: agentId } = await backend.seedAgent({ districts: [district] });
   const listing = await backend.seedRecord(
     'listings',
-    buildListing({ agentId, district, community: `Garden ${district}` }),
+    buildListing({ agentId, city: getCityOfDistrict(district), district, community: `Garden ${district}` }),
   );
   await waitUntil(async () => (await backend.readDocument(`listings/${listing.id}`)).portalRef);
   await openApp(page, { agentId, url: '/clients?tab=leads' });

@@ -42,6 +42,6 @@ export function formatMatchReasons({ reasons }: Pick<Match, 'reasons'>, language
 
 export function formatAgendaTitle(item: AgendaItem, language: Language): string {
   const t = i18n.getFixedT(language);
-  if (item.kind === 'deal') return joinFacts([t(`agenda.dealDates.${item.date.kind}`), item.client?.name]);
+  if (item.kind === 'deal') return joinFacts([t(`deals.dates.${item.date.kind}`), item.client?.name]);
   return t(`agenda.${item.kind}With`, { name: item.client.name });
 }
