@@ -54,7 +54,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     './scripts/withAsyncStorageSize.js',
   ],
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
 };
 
 export default config;

@@ -19,7 +19,7 @@ export function ListingLinks({ listing }: { listing: Listing }): ReactNode {
   );
   if (!isEditable && !isForSale && deals.length === 0) return null;
 
-  function openRoute(pathname: string): void {
+  function openRoute(pathname: '/calculator' | '/agenda/viewing' | '/deals/new'): void {
     router.push({ pathname, params: { listingId: listing.id } });
   }
 

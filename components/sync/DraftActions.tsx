@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { useConfirm } from '../ui/SheetProvider';
 
-const EDITOR_ROUTES: Partial<Record<CollectionName, string>> = {
+const EDITOR_ROUTES: Partial<Record<CollectionName, '/clients/edit' | '/listings/edit' | '/agenda/viewing'>> = {
   clients: '/clients/edit',
   listings: '/listings/edit',
   viewings: '/agenda/viewing',
