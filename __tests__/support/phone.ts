@@ -74,6 +74,12 @@ export function createPhone({ projectId }: { projectId?: string } = {}) {
 
     const listMutations = () => account.queue.store.getState().mutations;
 
+    // The emulator sometimes corrupts a busy listen stream. The SDK then waits a minute unless the network changes.
+    account.connection.store.subscribe(({ status }) => {
+      if (status !== 'unreachable') return;
+      device.network.setState({ isOnline: false });
+      device.network.setState({ isOnline: true });
+    });
     closeCallbacks.add(closeAccount);
     await waitUntil(() => readView('agents').isLoaded);
     return {

@@ -81,13 +81,6 @@ function settleFailures({ run: { account, listMutations } }, failureCodes) {
   );
 }
 
-/** The emulator sometimes corrupts a busy listen stream, and the SDK then waits a minute unless the network changes. */
-function resetStalledConnection({ phone, run }) {
-  if (run.account.connection.store.getState().status !== 'unreachable') return;
-  phone.setOnline(false);
-  phone.setOnline(true);
-}
-
 /** Collects the id of every committed mutation. A document keeps only its latest ids, so each version adds its new ones. */
 function watchAppliedMutationIds(agentId) {
   const idsByListing = new Map();
@@ -133,7 +126,6 @@ test(
 
     function settleUntil(isDone) {
       return waitUntil(async () => {
-        clients.forEach(resetStalledConnection);
         await Promise.all(clients.map((client) => settleFailures(client, failureCodes)));
         return isDone();
       }, TIMEOUT_MS);

@@ -89,6 +89,16 @@ describe('replay', () => {
     expect((await readListing()).floorPlanUrl).toMatch(/\.jpg$/);
   });
 
+  test('completes a mutation and updates the mirror while the listener is stopped', async () => {
+    const { run, listingId } = await setUpSyncedListing();
+    run.account.mirrors.getMirror('listings').close();
+
+    await run.editListing(listingId, { price: 9_000_000 });
+    await run.waitUntilSynced();
+
+    expect(run.readView('listings').recordsById.get(listingId).price).toBe(9_000_000);
+  });
+
   test('keeps the order of mutations that are added without waiting', async () => {
     const { run, listingId, readListing } = await setUpSyncedListing();
 

@@ -1,4 +1,4 @@
-import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
+import { doc, getDocFromServer, runTransaction, serverTimestamp, type DocumentSnapshot } from 'firebase/firestore';
 
 import { decodeRecord, type FieldValues } from '@/domain/record';
 import { listChangedFields, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
@@ -9,6 +9,8 @@ import type { Firebase } from './firebase';
 
 /** A document remembers its latest mutations, so that one whose acknowledgement was lost is not applied again. */
 const MAX_STORED_MUTATION_IDS = 20;
+/** One attempt fails fast offline. The queue does the retrying. */
+const SINGLE_ATTEMPT = { maxAttempts: 1 };
 
 /** Returns null once the mutation is applied, or the reason for its refusal. Throws when no answer arrived. */
 export async function commitMutation(
@@ -45,8 +47,7 @@ export async function commitMutation(
         transaction.update(ref, { ...changes, updatedAt, mutationIds });
         return null;
       },
-      // One attempt fails fast offline. The queue does the retrying.
-      { maxAttempts: 1 },
+      SINGLE_ATTEMPT,
     );
   } catch (error) {
     if (toAppError(error).code === 'notAllowed') return explainRefusal(mutation, serverRecord);
@@ -54,7 +55,16 @@ export async function commitMutation(
   }
 }
 
-export async function fetchDocument<Item>({ db }: Firebase, path: string): Promise<Item | undefined> {
-  const snapshot = await getDocFromServer(doc(db, path)).catch(throwAppError);
+function decodeSnapshot<Item>(snapshot: DocumentSnapshot): Item | undefined {
   return snapshot.exists() ? decodeRecord<Item>(snapshot.id, snapshot.data()) : undefined;
+}
+
+export async function fetchDocument<Item>({ db }: Firebase, path: string): Promise<Item | undefined> {
+  return decodeSnapshot(await getDocFromServer(doc(db, path)).catch(throwAppError));
+}
+
+/** Unlike `fetchDocument`, it does not use the listeners' stream, and therefore works while that stream is down. */
+export async function fetchDocumentInTransaction<Item>({ db }: Firebase, path: string): Promise<Item | undefined> {
+  const request = runTransaction(db, (transaction) => transaction.get(doc(db, path)), SINGLE_ATTEMPT);
+  return decodeSnapshot(await request.catch(throwAppError));
 }

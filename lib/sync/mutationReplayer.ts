@@ -6,7 +6,7 @@ import { mustWaitFor } from '@/domain/sync/ordering';
 import { callFunctionByName } from '../api/callables';
 import { isTransportError, toAppError } from '../api/errors';
 import type { Firebase } from '../api/firebase';
-import { commitMutation, fetchDocument } from '../api/mutations';
+import { commitMutation, fetchDocumentInTransaction } from '../api/mutations';
 import type { UploadQueue } from '../media/uploadQueue';
 import type { NetworkStore } from '../services/types';
 import type { Connection } from './connection';
@@ -101,7 +101,7 @@ export class MutationReplayer {
     );
     if (isDelivered || this.isClosed) return;
     try {
-      const record = await fetchDocument<OwnedRecord>(firebase, path);
+      const record = await fetchDocumentInTransaction<OwnedRecord>(firebase, path);
       if (record && !this.isClosed) await mirror.putRecord(record);
     } catch (error) {
       if (isTransportError(error)) throw error;
