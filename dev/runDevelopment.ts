@@ -22,7 +22,7 @@ function printSummary(address: BackendAddress, hasMetro: boolean): void {
   const { auth, firestore, functions } = address.ports;
   const lines = [
     '\nMenpai is running. Ctrl-C stops it.\n',
-    hasMetro && `  Browser preview   ${getServiceUrl(address, 'preview')}  (the first load takes a minute)`,
+    hasMetro && `  Browser preview   ${getServiceUrl(address, 'preview')}  (the first load takes a few minutes)`,
     hasMetro && `  Metro for phones  ${getServiceUrl(address, 'metro')}`,
     `  Partner sandbox   ${getServiceUrl(address, 'sandbox')}  (sign-in codes, the portal, a buyer)`,
     `  Emulators         Auth ${auth}, Firestore ${firestore}, Functions ${functions}  (log: tmp/dev/emulators.log)`,
