@@ -1,4 +1,4 @@
-import { formatDayAndTime, formatTimeAgo } from '@/lib/format/dates';
+import { formatDate, formatDayAndTime, formatTimeAgo } from '@/lib/format/dates';
 import { formatAmount, formatAmountShort, formatBudget, formatFen } from '@/lib/format/money';
 
 import { NOW_MS } from '../support/builders';
@@ -32,6 +32,14 @@ test.each([
 
 test('formats a time in Asia/Shanghai', () => {
   expect(formatDayAndTime(Date.parse('2027-01-08T16:30:00Z'), NOW_MS, 'en')).toBe('Today 00:30');
+});
+
+test.each([
+  ['2026-12-31T15:59:00Z', 'time', 'en', '23:59'],
+  ['2026-12-31T15:59:00Z', 'dayWithYear', 'en', '31 Dec 2026'],
+  ['2026-12-31T16:00:00Z', 'dayWithWeekday', 'zh', '1月1日 周五'],
+])('formats %s as %s in %s', (timestamp, style, language, expectedText) => {
+  expect(formatDate(Date.parse(timestamp), style, language)).toBe(expectedText);
 });
 
 test('formats a time ahead of the phone clock as just now', () => {

@@ -1,9 +1,8 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { zhCN } from 'date-fns/locale/zh-CN';
 
 import type { Language } from '@/domain/language';
-import { countDaysBetween, getShanghaiDay, HOUR_MS, MINUTE_MS, SHANGHAI_OFFSET } from '@/domain/time';
+import { countDaysBetween, getDayStartMs, getShanghaiDay, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { i18n } from '../i18n';
 
@@ -14,7 +13,6 @@ const DATE_PATTERNS = {
   weekday: { zh: 'EEE', en: 'EEE' },
   month: { zh: 'M月', en: 'MMM' },
   monthWithYear: { zh: 'yyyy年M月', en: 'MMM yyyy' },
-  time: { zh: 'HH:mm', en: 'HH:mm' },
 };
 const NEARBY_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   [-1]: 'yesterday',
@@ -22,12 +20,15 @@ const NEARBY_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   1: 'tomorrow',
 };
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS | 'time';
 
-/** Formats in Asia/Shanghai, whatever the zone of the phone. */
+/** Formats in Asia/Shanghai, whatever the zone of the phone. It avoids `Intl`, which is slow on Hermes. */
 export function formatDate(timeMs: number, style: DateStyle, language: Language): string {
+  const day = getShanghaiDay(timeMs);
+  if (style === 'time') return new Date(timeMs - getDayStartMs(day)).toISOString().slice(11, 16);
+  const localNoon = new Date(`${day}T12:00:00`);
   const locale = language === 'zh' ? zhCN : undefined;
-  return format(new TZDate(timeMs, SHANGHAI_OFFSET), DATE_PATTERNS[style][language], { locale });
+  return format(localNoon, DATE_PATTERNS[style][language], { locale });
 }
 
 /** `Today`, `Yesterday`, `Tomorrow`, `6 Jan`, or `28 Dec 2026` in another year. */
