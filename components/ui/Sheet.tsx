@@ -4,7 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,8 +37,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />;
 }
 
-/** A bottom sheet that fits its content. Its children mount when it opens, outside the screen's navigation context. */
-export function Sheet({
+function SheetModal({
   isOpen,
   onClose,
   title,
@@ -49,9 +49,10 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
-  const closeOnBack = useEffectEvent(() => {
+  const requestClose = useEffectEvent(() => {
     onClose();
     return true;
   });
@@ -62,13 +63,16 @@ export function Sheet({
     Keyboard.dismiss();
     modal?.present();
     isPresentedRef.current = true;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', closeOnBack);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', requestClose);
     return () => {
       subscription.remove();
       if (isPresentedRef.current) modal?.dismiss();
       isPresentedRef.current = false;
     };
   }, [isOpen]);
+
+  // A sheet is drawn above every screen, so it would cover the one that a deep link opens.
+  useEffect(() => (isOpen ? navigation?.addListener('blur', requestClose) : undefined), [isOpen, navigation]);
 
   /** Reports only a dismissal by gesture. After any other, the owner already knows. */
   function handleDismiss(): void {
@@ -77,10 +81,16 @@ export function Sheet({
     onClose();
   }
 
+  /** `dismiss` does nothing before the first layout, so a sheet that was closed that early still opens. */
+  function handleSnap(index: number): void {
+    if (index >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
+      onChange={handleSnap}
       accessible={false}
       stackBehavior="push"
       topInset={insets.top}
@@ -108,6 +118,15 @@ export function Sheet({
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A bottom sheet that fits its content. Its children mount when it opens, outside the screen's navigation context. */
+export function Sheet(props: SheetLayoutProps): ReactNode {
+  const { isOpen } = props;
+  const [{ wasOpen, openCount }, setHistory] = useState({ wasOpen: false, openCount: 0 });
+  if (isOpen !== wasOpen) setHistory({ wasOpen: isOpen, openCount: openCount + Number(isOpen) });
+  // Each opening has its own modal, because one that is closing ignores `present`.
+  return openCount > 0 && <SheetModal key={openCount} {...props} />;
 }
 
 const useStyles = createStyles((colors) => ({

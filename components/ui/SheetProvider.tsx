@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
@@ -36,6 +36,9 @@ export function useConfirm(): ConfirmAction {
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [request, setRequest] = useState<ConfirmationRequest>();
+
+  // A request that another replaces counts as declined. For an answered request this has no effect.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function confirmAction(confirmation: Confirmation): Promise<boolean> {
     return new Promise((resolve) => {
