@@ -1,11 +1,11 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { registerDeviceContract, unregisterDeviceContract } from '@/domain/agents/contracts';
 import { SECOND_MS } from '@/domain/time';
 import { callFunction } from '@/lib/api/callables';
-import { toAppHref } from '@/lib/navigation';
+import { openAppUrl } from '@/lib/navigation';
 import { useServices } from '@/lib/services/context';
 import { usePushOffer } from '@/lib/stores/pushOffer';
 
@@ -35,8 +35,16 @@ function useDeviceRegistration(): void {
 /** Registers the device token, and opens the route of each tapped notification. */
 export function usePushNotifications(): void {
   const { notifications } = useServices();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   useDeviceRegistration();
-  useEffect(() => notifications.watchOpenedUrl((url) => router.navigate(toAppHref(url))), [notifications]);
+  useEffect(
+    () =>
+      notifications.watchOpenedUrl((url) => {
+        dismissSheets();
+        openAppUrl(url);
+      }),
+    [notifications, dismissSheets],
+  );
 }
 
 /** Returns a function to call when pushes first become useful. It asks for the permission once, with the reason. */

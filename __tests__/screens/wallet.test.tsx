@@ -123,6 +123,17 @@ describe('push', () => {
     expect(await screen.findByText(/Leads appear when buyers match your districts/)).toBeVisible();
   });
 
+  test('returns to the existing tabs for a notification that opens a tab', async () => {
+    const { device } = await launchApp({ agentId: (await backend.seedAgent()).id, url: '/me' });
+    await pressControl('Wallet');
+    await screen.findByText('No charges yet');
+
+    act(() => device.notifications.openUrl('/clients?tab=leads'));
+    await screen.findByText(/Leads appear when buyers match your districts/);
+
+    expect(screen.queryByText('No charges yet', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('asks for the permission after the first promotion and registers the token', async () => {
     const { agentId, setupUrl } = await seedAdvertiser(backend);
     const device = createDevice();
