@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { router } from 'expo-router';
 import { readSheet } from 'read-excel-file/node';
 
+import { Sheet } from '@/components/ui/Sheet';
 import { buildWorkbook } from '@/domain/spreadsheets/workbook';
 
 import { fillField, launchApp, pressControl } from '../support/app';
@@ -205,4 +207,24 @@ describe('spreadsheets', () => {
     const [, cells] = await readSheet(readFileSync(getFilePath(uri)));
     expect(cells).toEqual(expect.arrayContaining(['=1+1', 'Wife 139****4822']));
   });
+});
+
+test('passes the chosen theme to the system', async () => {
+  const { device } = await launchAsNewAgent('/settings');
+
+  await pressControl('Theme');
+  await pressControl('Dark');
+
+  expect(device.setColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
+});
+
+test('closes a sheet when a deep link covers its screen', async () => {
+  await launchAsNewAgent('/settings');
+  await pressControl('Theme');
+  await screen.findByText('Dark');
+
+  act(() => router.push('/wallet'));
+  await screen.findByText('No charges yet');
+
+  expect(screen.UNSAFE_getAllByType(Sheet).map(({ props }) => props.isOpen)).not.toContain(true);
 });

@@ -55,6 +55,7 @@ export function createDevice() {
     network: createStore(() => ({ isOnline: true })),
     notifications: createFakeNotifications(`token-${randomUUID()}`),
     shareFile: jest.fn(async (_uri: string, _mimeType: string) => undefined),
+    setColorScheme: jest.fn(),
     secureStore: {
       getItem: async (key: string) => secrets.get(key) ?? null,
       setItem: async (key: string, value: string) => void secrets.set(key, value),

@@ -1,5 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 import { lazy } from 'react';
+import { Appearance } from 'react-native';
 
 import { deviceFiles } from '@/lib/services/deviceFiles';
 import { createNetworkStore } from '@/lib/services/network';
@@ -17,6 +18,7 @@ export function createNativeServices(): Omit<Services, 'firebase' | 'mediaStore'
     deviceFiles,
     notifications: createNotifications(),
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+    setColorScheme: Appearance.setColorScheme,
     PinMap: lazy(() => import('./NativePinMap')),
     DateTimePicker: NativeDateTimePicker,
     TourWebView: lazy(() => import('./NativeTourWebView')),

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { Suspense, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +13,6 @@ import { MediaError, MediaSpinner } from '../studio/MediaScreen';
 import { IconButton } from '../ui/Button';
 
 const LOAD_TIMEOUT_MS = MINUTE_MS;
-/** Since iOS 26 a swipe anywhere goes back, which would take over a drag of the panorama. */
-const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface PanoramaViewProps {
   tour: TourContent;
@@ -105,7 +102,6 @@ function PanoramaPage({
 
   return (
     <>
-      <Stack.Screen options={EDGE_SWIPE_OPTIONS} />
       <Suspense>
         <TourWebView ref={webViewRef} onEvent={handleEvent} />
       </Suspense>

@@ -56,6 +56,9 @@ export function createBrowserServices(address: BackendAddress, firebase: Firebas
     deviceFiles: browserFiles,
     notifications: createFakeNotifications(`preview-${randomUUID()}`),
     shareFile: downloadFile,
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
     PinMap: MapStandIn,
     DateTimePicker: DateTimePickerStandIn,
     TourWebView: BrowserTourWebView,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Firebase } from '../api/firebase';
@@ -24,6 +25,7 @@ export interface DeviceFiles {
   writeTemporaryFile(fileName: string, content: string | Uint8Array<ArrayBuffer>): Promise<string>;
 }
 
+/** `undetermined`: the system prompt can still be shown. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface Reminder {
@@ -85,6 +87,8 @@ export interface Services {
   deviceFiles: DeviceFiles;
   notifications: Notifications;
   shareFile: (uri: string, mimeType: string) => Promise<void>;
+  /** Sets the theme of what the system draws: dialogs, pickers, the share sheet and Android's navigation bar. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
   /** Fills its parent. */
   PinMap: ComponentType<PinMapProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -32,7 +32,8 @@ export default function WorkspaceTabs(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.tertiary,
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 1 },
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
       }}
@@ -54,7 +55,6 @@ export default function WorkspaceTabs(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   label: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '600' },
   badge: { fontSize: 11, fontWeight: '600', color: colors.onFill, backgroundColor: colors.alertFill },
 }));
