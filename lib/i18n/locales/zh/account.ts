@@ -10,7 +10,7 @@ export const account: Translation<typeof english> = {
   dealsDone: '已成交',
   contact: {
     title: '允许客户联系我',
-    on: '门户名片上会显示电话和在线咨询',
+    on: '平台名片上会显示电话和在线咨询',
     off: '名片已隐藏电话和咨询，也不会收到新线索',
   },
   menu: {
@@ -35,11 +35,11 @@ export const account: Translation<typeof english> = {
     license: '从业信息卡 {{licenseNumber}}',
     noLicense: '未填写从业信息卡号',
     yourListing: '你发布的房源',
-    syncFailed: '最新名片还没有同步到门户。',
+    syncFailed: '最新名片还没有同步到平台。',
     choosePhoto: '选择头像',
     licenseNumber: '从业信息卡号',
     introduction: '自我介绍',
-    introductionHint: '最多500字，其中的电话号码在门户上会被隐藏。',
+    introductionHint: '最多500字，其中的电话号码在平台上会被隐藏。',
   },
   settings: {
     title: '设置',
@@ -82,7 +82,7 @@ export const account: Translation<typeof english> = {
         message: '带看、回访和交易节点提醒',
       },
       alerts: {
-        title: '数据监控',
+        title: '数据预警',
         message: '每天最多一条汇总',
       },
     },
@@ -91,7 +91,7 @@ export const account: Translation<typeof english> = {
     title: '注销账号',
     openDeals: '进行中的交易',
     consequences: '注销后无法恢复',
-    portal: '从门户下架',
+    portal: '从平台下架',
     portalMessage: '推广全部结束，房源和名片全部下架。',
     records: '数据全部删除',
     recordsMessage: '包括房源、客源、聊天、照片、视频，以及进行中的交易。',

@@ -18,7 +18,7 @@ export const auth: Translation<typeof english> = {
   resend: '重新发送验证码',
   profileTitle: '完善资料',
   name: '姓名',
-  nameHint: '会显示在你的门户名片上。',
+  nameHint: '会显示在你的平台名片上。',
   districts: '服务区域',
   districtsHint: '在这些区域找房的客户会推送给你。',
   store: '门店',

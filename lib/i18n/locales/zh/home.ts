@@ -9,7 +9,7 @@ export const home: Translation<typeof english> = {
   },
   newLeads: '今日新线索',
   unreadChats: '未读消息',
-  spentToday: '今日消耗',
+  spentToday: '今日花费',
   balance: '钱包余额',
   topUp: '充值',
   shortcuts: {

@@ -3,7 +3,7 @@ import type { wallet as english } from '../en/wallet';
 
 export const wallet: Translation<typeof english> = {
   title: '钱包',
-  balance: '账户余额',
+  balance: '钱包余额',
   currentBalance: '当前余额',
   balanceAfter: '充值后余额',
   topUp: '充值',
@@ -48,7 +48,7 @@ export const wallet: Translation<typeof english> = {
     paid: {
       label: '已到账',
       title: '充值成功',
-      message: '金额已计入账户余额。',
+      message: '金额已计入钱包余额。',
     },
     failed: {
       label: '支付失败',
