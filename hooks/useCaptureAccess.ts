@@ -2,7 +2,7 @@ import { useCameraPermissions, useMicrophonePermissions } from 'expo-camera';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-export type CaptureAccess = 'asking' | 'granted' | 'denied';
+type CaptureAccess = 'asking' | 'granted' | 'denied';
 
 /** Asks for the camera on mount, and checks again when the agent returns from the system settings. */
 export function useCaptureAccess({ needsMicrophone }: { needsMicrophone: boolean }): CaptureAccess {

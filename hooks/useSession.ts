@@ -4,7 +4,7 @@ import { AccountContext } from '@/lib/stores/session';
 import type { Account } from '@/lib/sync/account';
 
 /** `connecting`: signed in, but this phone has never received the profile. */
-export type SessionStatus = 'loading' | 'signedOut' | 'connecting' | 'needsProfile' | 'ready';
+type SessionStatus = 'loading' | 'signedOut' | 'connecting' | 'needsProfile' | 'ready';
 
 function getSessionStatus(account: Account | null | undefined): SessionStatus {
   if (account === undefined) return 'loading';

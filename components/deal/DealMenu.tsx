@@ -8,7 +8,7 @@ import { useDealWriter } from '@/hooks/useDeals';
 
 import { IconButton } from '../ui/Button';
 import { ActionSheet } from '../ui/OptionSheet';
-import { TextEntrySheet } from './TextEntrySheet';
+import { TextEntrySheet } from '../ui/TextEntrySheet';
 import { useDealPromotion } from './useDealPromotion';
 
 const CANCEL_REASONS = ['clientWithdrew', 'ownerWithdrew', 'loanRefused', 'otherDeal'] as const;

@@ -7,7 +7,7 @@ import { useDealWriter } from '@/hooks/useDeals';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
-import { TextEntrySheet } from './TextEntrySheet';
+import { TextEntrySheet } from '../ui/TextEntrySheet';
 
 export function DealNotes({ deal, isEditable }: { deal: Deal; isEditable: boolean }): ReactNode {
   const { t } = useTranslation();

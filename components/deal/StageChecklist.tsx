@@ -26,7 +26,7 @@ import { useConfirm } from '../ui/SheetProvider';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useAction } from '../ui/useAction';
-import { TextEntrySheet } from './TextEntrySheet';
+import { TextEntrySheet } from '../ui/TextEntrySheet';
 
 interface ChecklistProps {
   deal: Deal;

@@ -14,7 +14,7 @@ import { HERO_OVERLAP, HomeHero } from './HomeHero';
 
 export function HomeLayout({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(useRefreshHome());
+  const refreshControl = useRefreshControl(useRefreshHome(), insets.top);
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (

@@ -7,7 +7,7 @@ import { joinFacts } from '@/lib/format/text';
 
 import { Gradient } from '../ui/Card';
 import { Column, Divider, Row } from '../ui/Layout';
-import { KindLabel, PosterAgentCard, PosterFacts, PosterPhoto, PosterText, type PosterProps } from './parts';
+import { KindLabel, PosterByline, PosterFacts, PosterPhoto, PosterText, type PosterProps } from './parts';
 
 const BACKGROUND_COLOR = palettes.dark.brandTint;
 const FADE_COLORS = [`${BACKGROUND_COLOR}00`, `${BACKGROUND_COLOR}CC`, BACKGROUND_COLOR] as const;
@@ -46,7 +46,7 @@ export function CoverPoster({ content, photos }: PosterProps): ReactNode {
         </Column>
         <PosterFacts facts={content.facts} isOnFill />
         <Divider isOnFill />
-        <PosterAgentCard content={content} photos={photos} />
+        <PosterByline content={content} photos={photos} />
       </LinearGradient>
     </View>
   );

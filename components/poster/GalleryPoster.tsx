@@ -5,15 +5,7 @@ import { radius, spacing } from '@/constants/tokens';
 
 import { Gradient } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
-import {
-  KindLabel,
-  PosterAgentCard,
-  posterColors,
-  PosterFacts,
-  PosterPhoto,
-  PosterText,
-  type PosterProps,
-} from './parts';
+import { KindLabel, PosterByline, posterColors, PosterFacts, PosterPhoto, PosterText, type PosterProps } from './parts';
 
 const MAX_TAG_COUNT = 4;
 
@@ -69,7 +61,7 @@ export function GalleryPoster({ content, photos }: PosterProps): ReactNode {
         </Row>
       </Column>
       <Gradient style={styles.footer}>
-        <PosterAgentCard content={content} photos={photos} />
+        <PosterByline content={content} photos={photos} />
       </Gradient>
     </View>
   );

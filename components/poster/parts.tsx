@@ -84,7 +84,7 @@ export function PosterFacts({ facts, isOnFill }: { facts: PosterContent['facts']
 }
 
 /** For a dark background. It shows no phone number. */
-export function PosterAgentCard({ content, photos }: PosterProps): ReactNode {
+export function PosterByline({ content, photos }: PosterProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="sm">

@@ -22,6 +22,7 @@ export function PreviewRowList({ rows, columns, header }: PreviewRowListProps): 
       renderItem={({ item }) => <PreviewRowCard row={item.row} columns={columns} />}
       header={header}
       emptyState={null}
+      isRefreshable={false}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
 
 import { radius, sizes, spacing, type ColorName, type Tone } from '@/constants/tokens';
 import { useTheme } from '@/lib/theme';
@@ -57,8 +57,10 @@ export function ListRow({
   onPress,
   disabled,
 }: ListRowProps): ReactNode {
-  const { runAction } = useAction(() => onPress?.());
+  const { colors } = useTheme();
+  const { runAction, isPending } = useAction(() => onPress?.());
   const hasChevron = onPress !== undefined && trailing === undefined && !control;
+  const accessory = hasChevron ? <Icon name="chevronRight" size={18} color="tertiary" /> : trailing;
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={titleColor ?? 'secondary'} />)}
@@ -77,7 +79,7 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {hasChevron ? <Icon name="chevronRight" size={18} color="tertiary" /> : trailing}
+      {isPending ? <ActivityIndicator color={colors.tertiary} /> : accessory}
     </>
   );
 

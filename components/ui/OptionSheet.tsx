@@ -40,7 +40,7 @@ export function OptionSheet<Value>({ options, value, onChange, ...sheet }: Optio
   );
 }
 
-export interface SheetAction extends LabeledAction {
+interface SheetAction extends LabeledAction {
   icon: IconName;
   description?: string;
   isDestructive?: boolean;

@@ -18,6 +18,7 @@ interface ResourceListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem
   /** Scrolls with the list. */
   header?: ReactNode;
   footer?: ReactNode;
+  isRefreshable?: boolean;
 }
 
 function Separator(): ReactNode {
@@ -35,14 +36,16 @@ export function ResourceList<Item extends { id: string }>({
   skeleton = <ListSkeleton />,
   header,
   footer,
+  isRefreshable = true,
   ...listProps
 }: ResourceListProps<Item>): ReactNode {
   const padding = useBodyPadding();
-  const refreshControl = useRefreshControl(resource.refresh);
+  const onRefresh = isRefreshable ? resource.refresh : undefined;
+  const refreshControl = useRefreshControl(onRefresh);
 
   if (resource.data.length === 0) {
     return (
-      <ScrollBody onRefresh={resource.refresh}>
+      <ScrollBody onRefresh={onRefresh}>
         {header}
         {resource.status === 'ready' ? emptyState : <ResourceFallback resource={resource} skeleton={skeleton} />}
       </ScrollBody>

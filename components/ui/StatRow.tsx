@@ -8,7 +8,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Stat {
+interface Stat {
   label: string;
   /** Null shows a dash: the figure is not known yet, which is not the same as zero. */
   value: string | null;

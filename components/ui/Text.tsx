@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/constants/tokens';
 import { useTheme } from '@/lib/theme';
@@ -14,7 +14,13 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
   const textStyle = { color: colors[color], textAlign: align, flexShrink: 1 };
+  // iOS scales only the font, so a fixed line height in a frame that was rounded down would shrink it to 4 pt.
+  const fittedStyle = props.adjustsFontSizeToFit && Platform.OS === 'ios' && { lineHeight: undefined };
   return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[typography[variant], textStyle, style]} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], textStyle, fittedStyle, style]}
+      {...props}
+    />
   );
 }

@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  // Longer text scrolls, so that the field fits between the header and the keyboard of a small phone.
+  multiline: { minHeight: 104, maxHeight: 208, textAlignVertical: 'top' },
   affix: { flexShrink: 0 },
 });

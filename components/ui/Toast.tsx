@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -73,18 +74,25 @@ function renderToast(parameters: ToastConfigParams<{ action?: ToastAction }>): R
   return <ToastMessage {...parameters} />;
 }
 
+/** Ends above the keyboard, because the library's `avoidKeyboard` does nothing on Android. */
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
-    <Toast
-      config={{ success: renderToast, error: renderToast }}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <View style={[styles.host, { bottom: Math.max(insets.bottom, keyboardHeight) }]}>
+      <Toast
+        config={{ success: renderToast, error: renderToast }}
+        position="bottom"
+        bottomOffset={BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  host: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'box-none', overflow: 'hidden' },
   toast: {
     maxWidth: '90%',
     minHeight: sizes.touchTarget,

@@ -7,7 +7,11 @@ import { useAction, type Action } from './useAction';
 
 const MIN_SPINNER_DURATION_MS = 600;
 
-export function useRefreshControl(onRefresh: Action | undefined): ReactElement<RefreshControlProps> | undefined {
+/** Pass `topOffset` for a scroll view that starts under the status bar. */
+export function useRefreshControl(
+  onRefresh: Action | undefined,
+  topOffset = 0,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const { runAction, isPending } = useAction(() =>
     Promise.all([onRefresh?.(), new Promise((resolve) => setTimeout(resolve, MIN_SPINNER_DURATION_MS))]),
@@ -17,6 +21,7 @@ export function useRefreshControl(onRefresh: Action | undefined): ReactElement<R
     <RefreshControl
       refreshing={isPending}
       onRefresh={runAction}
+      progressViewOffset={topOffset}
       tintColor={colors.brand}
       colors={[colors.brand]}
       progressBackgroundColor={colors.surface}

@@ -27,6 +27,7 @@ defineScene('promotion-setup', { url: RENTAL_SETUP_URL });
 defineScene('promotion-setup-low-bid', {
   url: '/promotions/setup?listingId=plane-tree-court',
   async prepareScreen(page, t) {
+    await page.getByText(t('promotions.rank.top10'), { exact: true }).waitFor();
     await fillField(page, t('promotions.bid'), '1.20');
     await getControl(page, t('promotions.otherAmount')).click();
     await fillField(page, t('promotions.customBudget'), '1');

@@ -8,7 +8,7 @@ import { formatDate } from './dates';
 import { formatAmount, formatFen, formatFenShort, formatNumber } from './money';
 import { joinFacts } from './text';
 
-export interface CostLine {
+interface CostLine {
   label: string;
   /** The rule that produced the amount. */
   rule: string;

@@ -8,7 +8,7 @@ const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 
 const DEFAULT_PREFERENCES: Preferences = { language: 'system', theme: 'system' };
 

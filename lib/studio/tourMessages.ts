@@ -9,7 +9,7 @@ export interface LabeledHotspot extends ViewDirection {
 }
 
 /** A message from the app to the viewer page. */
-export type TourCommand =
+type TourCommand =
   | ({ type: 'showPanorama'; panoramaUrl: string; imageBase64: string } & FieldOfView)
   | { type: 'setHotspots'; hotspots: LabeledHotspot[] }
   | { type: 'setGyroscope'; isEnabled: boolean };

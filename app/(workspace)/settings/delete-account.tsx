@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeletionCodeSheet } from '@/components/account/DeletionCodeSheet';
+import { DeletionCodeForm } from '@/components/account/DeletionCodeForm';
 import { DeletionSummary } from '@/components/account/DeletionSummary';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
 import { requestDeletionCodeContract } from '@/domain/account/contracts';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useConnection';
@@ -49,7 +50,9 @@ export default function DeleteAccountScreen(): ReactNode {
         <DeletionSummary />
       </ScrollBody>
       {resendAtMs !== null && (
-        <DeletionCodeSheet resendAtMs={resendAtMs} onResend={sendCode} onClose={() => setResendAtMs(null)} />
+        <Sheet isOpen title={t('auth.codeTitle')} onClose={() => setResendAtMs(null)}>
+          <DeletionCodeForm resendAtMs={resendAtMs} onResend={sendCode} />
+        </Sheet>
       )}
     </Screen>
   );

@@ -10,18 +10,16 @@ import { CodeInput } from '../auth/CodeInput';
 import { ResendCode } from '../auth/ResendCode';
 import { Button } from '../ui/Button';
 import { RequestError } from '../ui/RequestError';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import type { Action } from '../ui/useAction';
 
-interface DeletionCodeSheetProps {
+interface DeletionCodeFormProps {
   resendAtMs: number;
   onResend: Action;
-  onClose: () => void;
 }
 
 /** After a success the profile disappears, and `AccountProvider` signs out. */
-export function DeletionCodeSheet({ resendAtMs, onResend, onClose }: DeletionCodeSheetProps): ReactNode {
+export function DeletionCodeForm({ resendAtMs, onResend }: DeletionCodeFormProps): ReactNode {
   const { t } = useTranslation();
   const { phone } = useProfile();
   const deletion = useCallable(deleteAccountContract);
@@ -32,7 +30,7 @@ export function DeletionCodeSheet({ resendAtMs, onResend, onClose }: DeletionCod
   }
 
   return (
-    <Sheet isOpen title={t('auth.codeTitle')} onClose={onClose}>
+    <>
       <Text color="secondary">{t('auth.sentTo', { phone })}</Text>
       <CodeInput code={code} onChange={setCode} />
       <RequestError error={deletion.error} onRetry={submitCode} />
@@ -44,6 +42,6 @@ export function DeletionCodeSheet({ resendAtMs, onResend, onClose }: DeletionCod
         onPress={submitCode}
       />
       <ResendCode resendAtMs={resendAtMs} onResend={onResend} />
-    </Sheet>
+    </>
   );
 }

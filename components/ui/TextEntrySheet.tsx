@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import { Button } from '../ui/Button';
-import { ChipGroup } from '../ui/Chip';
-import { FormTextField } from '../ui/FormTextField';
-import { Sheet, type SheetProps } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Button } from './Button';
+import { ChipGroup } from './Chip';
+import { FormTextField } from './FormTextField';
+import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
 
 interface TextEntrySheetProps extends SheetProps {
   label: string;
@@ -39,6 +39,7 @@ export function TextEntrySheet({
     resolver: zodResolver(z.object({ text: textSchema })),
     values: { text: savedText },
   });
+  const typedText = useWatch({ control, name: 'text' });
   const submitText = handleSubmit(async ({ text }) => {
     await onSubmit(text);
     sheet.onClose();
@@ -51,7 +52,7 @@ export function TextEntrySheet({
       {suggestions && (
         <ChipGroup
           options={suggestions.map((value) => ({ value, label: value }))}
-          selectedValues={[]}
+          selectedValues={[typedText]}
           onPress={(text) => setValue('text', text, { shouldValidate: true })}
         />
       )}
