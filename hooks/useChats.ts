@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { buildNewChat, countUnreadMessages, MAX_MESSAGE_LENGTH, type MessageContent } from '@/domain/chats/chat';
 import { openChatContract, retryMessageContract } from '@/domain/chats/contracts';
@@ -34,6 +35,10 @@ export function useConversations(): Resource<Conversation[]> {
 export function useChatClient(portalUserRef: string | undefined): Client | undefined {
   const clients = useRecords('clients').data;
   return portalUserRef ? clients.find((client) => client.portalUserRef === portalUserRef) : undefined;
+}
+
+export function useMessageDraft(chatId: string): string {
+  return useStore(useAccount().messageDrafts.store, (textByChatId) => textByChatId[chatId] ?? '');
 }
 
 export function useQuickReplies(): string[] {

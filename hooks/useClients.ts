@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { getChatId } from '@/domain/chats/chat';
 import { EMPTY_CLIENT_CONTENT, type Client, type ClientContent, type FollowUp } from '@/domain/clients/client';
 import { deleteClientContract } from '@/domain/clients/contracts';
 import {
@@ -21,7 +22,7 @@ import { useRecords, type Resource } from './useRecords';
 
 const PHONE_CHECK_TIMEOUT_MS = 8 * SECOND_MS;
 
-export interface PhoneCheck {
+interface PhoneCheck {
   isInvalid: boolean;
   /** The client who already has the number. */
   clientId: string | null;
@@ -78,14 +79,13 @@ export function useSaveClient(
   };
 }
 
-export function useDeleteClient(): (clientId: string) => Promise<void> {
-  const { writer } = useAccount();
-  return (clientId) =>
-    writer.queueCall(
-      deleteClientContract,
-      { clientId },
-      { collection: 'clients', recordId: clientId, operation: 'delete' },
-    );
+export function useDeleteClient(): (client: Client) => Promise<void> {
+  const { writer, messageDrafts } = useAccount();
+  return async ({ id: clientId, agentId, portalUserRef }) => {
+    const effect = { collection: 'clients', recordId: clientId, operation: 'delete' } as const;
+    await writer.queueCall(deleteClientContract, { clientId }, effect);
+    if (portalUserRef) messageDrafts.setText(getChatId(agentId, portalUserRef), '');
+  };
 }
 
 /** `at` defaults to the current time. */

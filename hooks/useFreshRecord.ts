@@ -25,10 +25,8 @@ export function useFreshRecord<Collection extends MirroredCollection>(
     enabled: isMissing,
     gcTime: 0,
     async queryFn() {
-      // Taken before the request: after a sign-out, `getMirror` would open a mirror that nothing closes.
-      const mirror = mirrors.getMirror(collection);
       const record = await fetchDocument<OwnedRecord>(firebase, `${collection}/${recordId}`);
-      if (record?.agentId === agentId) await mirror.putRecord(record);
+      if (record?.agentId === agentId) await mirrors.getMirror(collection).putRecord(record);
       return null;
     },
   });

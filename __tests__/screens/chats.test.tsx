@@ -174,3 +174,12 @@ test('offers no composer for a client who is not a portal user', async () => {
   expect(await screen.findByText('Chat isn’t available')).toBeVisible();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
+
+test('restores unsent text after a restart, with its phone number masked', async () => {
+  const { agent, client, device } = await openClientThread();
+  await fillField('Message', 'The owner is on 13900004821');
+
+  await launchApp({ agentId: agent.id, url: `/chats/open?clientId=${client.id}`, device });
+
+  expect(await screen.findByDisplayValue('The owner is on 139****4821')).toBeVisible();
+});

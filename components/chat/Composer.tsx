@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { MAX_MESSAGE_LENGTH, truncateText, type MessageContent } from '@/domain/chats/chat';
 import { maskPhonesInText } from '@/domain/phonesInText';
-import { useQuickReplies } from '@/hooks/useChats';
-import { useMessageDrafts } from '@/lib/stores/messageDrafts';
+import { useAccount } from '@/hooks/useAccount';
+import { useMessageDraft, useQuickReplies } from '@/hooks/useChats';
 import { createStyles } from '@/lib/theme';
 
 import { IconButton } from '../ui/Button';
@@ -52,11 +52,12 @@ function QuickReplyChips({ onSend }: Pick<ComposerProps, 'onSend'>): ReactNode {
 export function Composer({ chatId, clientId, bottomPadding, onSend }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const draft = useMessageDrafts((drafts) => drafts[chatId] ?? '');
+  const { messageDrafts } = useAccount();
+  const draft = useMessageDraft(chatId);
   const isTooLong = draft.trim().length > MAX_MESSAGE_LENGTH;
 
   function setDraft(text: string): void {
-    useMessageDrafts.setState({ [chatId]: text });
+    messageDrafts.setText(chatId, text);
   }
 
   /** Clears the field first, so that the agent can type on. The text returns if it could not be queued. */

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '@/domain/chats/conversations';
+import { useMessageDraft } from '@/hooks/useChats';
 import { useNow } from '@/hooks/useNow';
 import { formatTimeAgo } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
-import { useMessageDrafts } from '@/lib/stores/messageDrafts';
 
 import { Avatar } from '../ui/Avatar';
 import { Badge, CountBadge } from '../ui/Badge';
@@ -21,7 +21,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
   const { id, name, client, preview, isQueued, unreadCount } = conversation;
   const { t } = useTranslation();
   const time = formatTimeAgo(preview.sentAt, useNow(), useLanguage());
-  const draft = useMessageDrafts((drafts) => drafts[id]?.trim());
+  const draft = useMessageDraft(id).trim();
   const previewText = preview.type === 'text' ? preview.text : t(`chats.previews.${preview.type}`);
   const isDraftShown = Boolean(draft) && unreadCount === 0;
   const description = joinFacts([

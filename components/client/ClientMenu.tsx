@@ -28,7 +28,7 @@ export function ClientMenu({ client }: { client: Client }): ReactNode {
     });
     if (!isConfirmed) return;
     goBack();
-    await deleteClient(client.id);
+    await deleteClient(client);
     showToast(t('clients.deleted'));
   }
 

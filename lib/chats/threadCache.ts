@@ -11,8 +11,8 @@ interface CachedThread {
 }
 
 export async function readCachedMessages(storage: AccountStorage, chatId: string): Promise<Message[]> {
-  const thread = await storage.readValue<CachedThread>(KEY_PREFIX + chatId).catch(() => undefined);
-  return thread?.messages ?? [];
+  const thread = await storage.readValue<CachedThread>(KEY_PREFIX + chatId);
+  return Array.isArray(thread?.messages) ? thread.messages : [];
 }
 
 /** A failed write is ignored, because the server holds the same messages. */

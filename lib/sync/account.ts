@@ -2,6 +2,7 @@ import { MIRRORED_COLLECTIONS } from '@/domain/collections';
 import { listWrittenStrings, type PendingMutation } from '@/domain/sync/mutation';
 
 import { removeAutosaveSecrets } from '../autosave';
+import { MessageDrafts } from '../chats/messageDrafts';
 import { UploadQueue } from '../media/uploadQueue';
 import type { Services } from '../services/types';
 import { AccountStorage, type KeyValueStorage } from './accountStorage';
@@ -12,7 +13,7 @@ import { MutationReplayer } from './mutationReplayer';
 import { RecordWriter } from './recordWriter';
 import { StoreMembers } from './storeMembers';
 
-export interface AccountDependencies extends Pick<
+interface AccountDependencies extends Pick<
   Services,
   'firebase' | 'network' | 'mediaStore' | 'secureStore' | 'deviceFiles'
 > {
@@ -26,6 +27,7 @@ export class Account {
   readonly queue: MutationQueue;
   readonly writer: RecordWriter;
   readonly uploads: UploadQueue;
+  readonly messageDrafts: MessageDrafts;
   readonly mirrors: MirrorRegistry;
   readonly members: StoreMembers;
   readonly connection: Connection;
@@ -40,6 +42,7 @@ export class Account {
     this.queue = new MutationQueue(agentId, this.storage, secureStore, generateId);
     this.writer = new RecordWriter(this.queue);
     this.uploads = new UploadQueue(this.storage, dependencies);
+    this.messageDrafts = new MessageDrafts(this.storage);
     this.mirrors = new MirrorRegistry(firebase, this.storage, this.queue);
     this.members = new StoreMembers(firebase, this.mirrors, agentId);
     this.connection = watchConnection(firebase, network, this.mirrors.getMirror('agents'));
@@ -69,7 +72,7 @@ export class Account {
     this.uploads.close();
     this.connection.close();
     this.members.setManagedStore(null);
-    this.mirrors.retainAgents([]);
+    this.mirrors.close();
   }
 
   /** Removes the account's records, drafts, secrets and files from the device. */

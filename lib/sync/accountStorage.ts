@@ -15,7 +15,7 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-export interface StoredValues<Value> {
+interface StoredValues<Value> {
   values: Value[];
   /** Keys that could not be read, or whose text is not the JSON of a valid value. */
   corruptKeys: string[];

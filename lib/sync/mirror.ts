@@ -15,7 +15,7 @@ const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
 /** Firestore reconnects a listener by itself, but never reopens one that the server ended with an error. */
 const RESTART_DELAY_MS = 30 * SECOND_MS;
 
-export interface MirrorState<Item> extends MirrorContent<Item> {
+interface MirrorState<Item> extends MirrorContent<Item> {
   /** True once the stored records have been read. */
   isLoaded: boolean;
   /** True while the listener is up to date with the server. */

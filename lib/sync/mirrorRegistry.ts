@@ -12,6 +12,7 @@ import { createRecordView, type RecordView } from './recordView';
 export class MirrorRegistry {
   private readonly mirrors = new Map<string, Mirror<OwnedRecord>>();
   private readonly views = new Map<string, { agentIds: string[]; view: RecordView<OwnedRecord> }>();
+  private isClosed = false;
 
   constructor(
     private readonly firebase: Firebase,
@@ -19,12 +20,15 @@ export class MirrorRegistry {
     private readonly queue: MutationQueue,
   ) {}
 
+  /** After `close`, work still in flight gets a closed mirror, which starts no listener. */
   getMirror(collection: MirroredCollection, agentId = this.queue.agentId): Mirror<OwnedRecord> {
     const key = `${collection}/${agentId}`;
     let mirror = this.mirrors.get(key);
     if (!mirror) {
-      const storage = agentId === this.queue.agentId ? new MirrorStorage(this.storage, collection) : undefined;
+      const isStored = agentId === this.queue.agentId && !this.isClosed;
+      const storage = isStored ? new MirrorStorage(this.storage, collection) : undefined;
       mirror = new Mirror(this.firebase, collection, agentId, storage);
+      if (this.isClosed) mirror.close();
       this.mirrors.set(key, mirror);
     }
     return mirror;
@@ -43,6 +47,11 @@ export class MirrorRegistry {
       this.views.set(key, entry);
     }
     return entry.view;
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.retainAgents([]);
   }
 
   /** Closes and drops everything that holds records of an agent outside `keptAgentIds`. */

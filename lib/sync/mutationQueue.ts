@@ -15,7 +15,7 @@ export const MUTATION_KEY_PREFIX = 'mutation/';
 
 export type NewMutation = Omit<PendingMutation, 'mutationId' | 'sequenceNumber' | 'createdAt' | 'failure'>;
 
-export interface QueueState {
+interface QueueState {
   /** In the order in which they were made. */
   mutations: PendingMutation[];
   /** Storage keys of drafts that could not be read. They stay until the agent has been told. */

@@ -10,7 +10,7 @@ import { listChangedFields, pickFields } from '@/domain/sync/mutation';
 import type { MutationQueue, NewMutation } from './mutationQueue';
 
 /** What a queued callable is expected to do to a record. The screens show it until the server has answered. */
-export interface PredictedEffect<Collection extends CollectionName> {
+interface PredictedEffect<Collection extends CollectionName> {
   collection: Collection;
   recordId: string;
   operation: NewMutation['operation'];
