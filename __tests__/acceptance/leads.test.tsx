@@ -7,6 +7,7 @@ import { callFunction } from '@/lib/api/callables';
 import { launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
 import { buildListing } from '../support/builders';
+import { createDevice } from '../support/device';
 import { reserveDistrict, sendProspect } from '../support/leads';
 import { waitUntil } from '../support/waitUntil';
 
@@ -99,4 +100,21 @@ test('disables Claim offline', async () => {
   setOnline(false);
 
   expect(screen.getByRole('button', { name: 'Claim' })).toBeDisabled();
+});
+
+test('offers notifications only after the new lead has had its reply', async () => {
+  const district = await reserveDistrict();
+  const agent = await backend.seedAgent({ districts: [district] });
+  const device = createDevice();
+  device.notifications.state.permission = 'undetermined';
+  await sendProspect({ district });
+  await launchApp({ agentId: agent.id, url: INBOX_URL, device });
+  await pressControl('Claim and chat');
+  await pressControl('Still available');
+  await screen.findByText('Delivered');
+  expect(screen.queryByText('Turn on notifications')).toBeNull();
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Turn on notifications')).toBeOnTheScreen();
 });

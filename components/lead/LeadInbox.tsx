@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import { useTranslation } from 'react-i18next';
 
 import { getLeadStatus, type Lead } from '@/domain/leads/lead';
-import { useInboxLeads } from '@/hooks/useLeads';
+import { useInboxLeads, useNewLeads } from '@/hooks/useLeads';
 import { useNow } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 import { useOfferPushPermission } from '@/hooks/usePushNotifications';
@@ -34,10 +34,15 @@ export function LeadInbox(): ReactNode {
   const leads = useInboxLeads(useScope());
   const { contactVisible } = useProfile();
   const isVisible = useIsFocused() && leads.status === 'ready';
-  const offerPushPermission = useEffectEvent(useOfferPushPermission());
+  const hasNewLead = useNewLeads().data.length > 0;
+  const offerPushPermission = useOfferPushPermission();
+  // Decided only on becoming visible, so that the sheet covers neither a new lead nor the chat that a claim opens.
+  const offerPermissionIfIdle = useEffectEvent(() => {
+    if (!hasNewLead) offerPushPermission().catch(showErrorToast);
+  });
 
   useEffect(() => {
-    if (isVisible) offerPushPermission().catch(showErrorToast);
+    if (isVisible) offerPermissionIfIdle();
   }, [isVisible]);
 
   return (
