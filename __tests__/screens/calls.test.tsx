@@ -130,3 +130,13 @@ test("adds the note on a call with a property owner to the listing's private not
   const privateNotes = await waitUntil(async () => (await backend.readDocument(`listings/${listing.id}`)).privateNotes);
   expect(privateNotes).toBe('2027-01-09 Would take 9.1M');
 });
+
+test('counts a missed call on the Chats tab', async () => {
+  const { id: agentId } = await backend.seedAgent();
+  const { callId } = (await postWebhook('callIncomingWebhook', buildIncomingCall(agentId))).body;
+  await postWebhook('callStatusWebhook', { callId, status: 'noAnswer', durationSec: 0 });
+
+  await launchApp({ agentId });
+
+  expect(await screen.findByRole('button', { name: 'Chats, 1 new' })).toBeVisible();
+});

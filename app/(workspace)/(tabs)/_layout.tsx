@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatCount } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
+import { useCallsToReturn } from '@/hooks/useCalls';
 import { useUnreadChatCount } from '@/hooks/useChats';
 import { useNewLeads } from '@/hooks/useLeads';
 import { createStyles, useTheme } from '@/lib/theme';
@@ -17,12 +18,12 @@ export default function WorkspaceTabs(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const newLeadCount = useNewLeads().data.length;
-  const unreadChatCount = useUnreadChatCount().data;
+  const unansweredCount = useUnreadChatCount().data + useCallsToReturn().length;
   const tabs = [
     { name: 'index', title: t('common.tabs.home'), icon: 'house', count: 0 },
     { name: 'listings', title: t('common.tabs.listings'), icon: 'building2', count: 0 },
     { name: 'clients', title: t('common.tabs.clients'), icon: 'users', count: newLeadCount },
-    { name: 'chats', title: t('common.tabs.chats'), icon: 'messageCircle', count: unreadChatCount },
+    { name: 'chats', title: t('common.tabs.chats'), icon: 'messageCircle', count: unansweredCount },
     { name: 'me', title: t('common.tabs.me'), icon: 'user', count: 0 },
   ] as const;
 
