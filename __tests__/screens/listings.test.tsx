@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { lazy } from 'react';
 
 import { getShanghaiDay } from '@/domain/time';
 
@@ -210,4 +211,15 @@ describe('Sync screen', () => {
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
+});
+
+test('shows the detail while the map module loads', async () => {
+  const { id: agentId } = await backend.seedAgent();
+  const location = { latitude: 31.23, longitude: 121.47 };
+  const { id } = await backend.seedRecord('listings', buildListing({ agentId, location }));
+  const PinMap = lazy(() => new Promise(() => undefined));
+
+  await launchApp({ agentId, url: `/listings/${id}`, services: { PinMap } });
+
+  expect(await screen.findByRole('heading', { name: 'Riverside Garden' })).toBeVisible();
 });

@@ -1,26 +1,23 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { radius } from '@/constants/tokens';
 import type { Listing } from '@/domain/listings/listing';
 import { formatListingField } from '@/lib/format/listingFields';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
-import { useServices } from '@/lib/services/context';
 
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/Toast';
+import { ListingMap } from './ListingMap';
 
 const ADDRESS_FIELDS = ['city', 'district', 'address'] as const;
 
 export function ListingLocationCard({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { PinMap } = useServices();
   if (!listing.address && !listing.location) return null;
   const addressParts = ADDRESS_FIELDS.map((field) => formatListingField(listing, field, language));
 
@@ -36,15 +33,7 @@ export function ListingLocationCard({ listing }: { listing: Listing }): ReactNod
         action={{ label: t('listings.copyAddress'), onPress: copyAddress }}
       />
       <Text color="secondary">{joinFacts(addressParts)}</Text>
-      {listing.location && (
-        <View style={styles.map}>
-          <PinMap pin={listing.location} />
-        </View>
-      )}
+      {listing.location && <ListingMap pin={listing.location} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 150, borderRadius: radius.control, overflow: 'hidden', pointerEvents: 'none' },
-});

@@ -1,18 +1,15 @@
 import { openSettings } from 'expo-linking';
 import isEqual from 'fast-deep-equal';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { radius } from '@/constants/tokens';
 import { getInitialPin } from '@/domain/listings/location';
 import { useRecords } from '@/hooks/useRecords';
-import { useServices } from '@/lib/services/context';
 import { readDeviceLocation, type LocationFailure } from '@/lib/services/deviceLocation';
-import type { Coordinates, PinMapProps } from '@/lib/services/types';
-import { createStyles } from '@/lib/theme';
+import type { Coordinates } from '@/lib/services/types';
 
+import { ListingMap } from '../listing/ListingMap';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
@@ -21,18 +18,6 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import type { SectionProps } from './fields';
-
-function MapFrame(props: PinMapProps): ReactNode {
-  const { PinMap } = useServices();
-  const styles = useStyles();
-  return (
-    <View style={[styles.map, props.onPinChange ? styles.picker : styles.preview]}>
-      <Suspense>
-        <PinMap {...props} />
-      </Suspense>
-    </View>
-  );
-}
 
 function PinPicker({ form, onConfirm }: SectionProps & { onConfirm: (pin: Coordinates) => void }): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +28,7 @@ function PinPicker({ form, onConfirm }: SectionProps & { onConfirm: (pin: Coordi
       <Text variant="secondary" color="tertiary">
         {t('listingEditor.location.dragHint')}
       </Text>
-      <MapFrame pin={pin} onPinChange={setPin} />
+      <ListingMap pin={pin} onPinChange={setPin} />
       <Button label={t('listingEditor.location.confirm')} onPress={() => onConfirm(pin)} />
     </>
   );
@@ -80,7 +65,7 @@ export function LocationCard({ form }: SectionProps): ReactNode {
         note={location ? undefined : t('listingEditor.optional')}
         action={location ? { label: t('listingEditor.location.remove'), onPress: () => setLocation(null) } : undefined}
       />
-      {location && <MapFrame pin={location} />}
+      {location && <ListingMap pin={location} />}
       {failure && (
         <Notice
           tone="warning"
@@ -118,9 +103,3 @@ export function LocationCard({ form }: SectionProps): ReactNode {
     </Card>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  map: { borderRadius: radius.control, overflow: 'hidden', backgroundColor: colors.sunken },
-  preview: { height: 150, pointerEvents: 'none' },
-  picker: { aspectRatio: 1 },
-}));

@@ -39,6 +39,7 @@ function Viewfinder({
   const { t } = useTranslation();
   const styles = useStyles();
   const cameraRef = useRef<CameraView>(null);
+  const [isReady, setIsReady] = useState(false);
   const [isFlashOn, setIsFlashOn] = useState(false);
   const lastPhoto = photos.at(-1);
   const isFull = photos.length >= MAX_PHOTO_COUNT;
@@ -55,7 +56,7 @@ function Viewfinder({
     <>
       <StatusBar style="light" />
       <Row justify="space-between" style={styles.bar}>
-        <IconButton icon="x" variant="glass" label={t('common.close')} onPress={onClose} />
+        <IconButton icon="x" variant="glass" label={t('common.close')} disabled={capture.isPending} onPress={onClose} />
         <Text variant="bodyStrong" color="onFill" aria-live="polite">
           {t('listingEditor.photos.count', { photoCount: photos.length, maxCount: MAX_PHOTO_COUNT })}
         </Text>
@@ -71,6 +72,7 @@ function Viewfinder({
           ref={cameraRef}
           flash={isFlashOn ? 'on' : 'off'}
           responsiveOrientationWhenOrientationLocked
+          onCameraReady={() => setIsReady(true)}
           onMountError={onMountError}
           style={StyleSheet.absoluteFill}
         />
@@ -83,14 +85,15 @@ function Viewfinder({
         <Row fill>{lastPhoto && <Photo uri={lastPhoto.thumbnailUrl} style={styles.lastPhoto} />}</Row>
         <Touchable
           label={t('listingEditor.camera.takePhoto')}
-          disabled={isFull || capture.isPending}
+          disabled={!isReady || isFull || capture.isPending}
           onPress={() => capture.mutate()}
           style={styles.shutterRing}
         >
           <View style={styles.shutter} />
         </Touchable>
         <Row fill justify="flex-end">
-          <Button size="small" label={t('common.done')} onPress={onClose} />
+          {/* Unmounting the camera cancels a shot that is being taken. */}
+          <Button size="small" label={t('common.done')} disabled={capture.isPending} onPress={onClose} />
         </Row>
       </Row>
     </>
