@@ -28,7 +28,7 @@ export function useDraftStatus(collection: CollectionName, recordId: string): 'q
   });
 }
 
-export interface DraftCounts {
+interface DraftCounts {
   queuedCount: number;
   /** Includes the drafts that could not be read. */
   failedCount: number;

@@ -20,7 +20,7 @@ import { useRecord, useRecords, type Resource } from './useRecords';
 const CLEARED_FILTERS = { query: '', status: null, propertyType: null };
 
 type ListOptions = ListingFilters & { sort: ListingSort };
-export type TargetStatus = CallableInput<typeof setListingStatusContract>['status'];
+type TargetStatus = CallableInput<typeof setListingStatusContract>['status'];
 
 export interface ListingResults {
   matches: Listing[];

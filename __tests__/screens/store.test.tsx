@@ -203,7 +203,7 @@ describe('the store filter', () => {
 
 describe.each([
   { url: '/listings', rowName: 'Riverside Garden', controlName: 'Edit' },
-  { url: '/clients?tab=clients', rowName: /^Mr Zhou/, controlName: /^(Call|Add follow-up|Book viewing|Start deal)$/ },
+  { url: '/clients?tab=clients', rowName: /^Mr Zhou/, controlName: /^(Call|Add follow-up|Book|Start deal)$/ },
   { url: '/deals', rowName: /^Riverside Garden/, controlName: /^(Move to|More$)/ },
   { url: '/promotions', rowName: /^Riverside Garden/, controlName: /^(Pause|Stop|Save)/ },
 ])('a record of $url', ({ url, rowName, controlName }) => {

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FOLLOW_UP_TYPES, type Client } from '@/domain/clients/client';
@@ -14,6 +14,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { showToast } from '../ui/Toast';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { NextFollowUpField } from './NextFollowUpField';
 
 /** The form state lives outside the sheet, so that closing the sheet keeps the typed text. */
@@ -29,6 +30,7 @@ export function AddFollowUpButton({ client }: { client: Client }): ReactNode {
     defaultValues: { type: 'note' as const, text: '' },
   });
   const type = useController({ control, name: 'type' }).field;
+  useDiscardGuard(useWatch({ control, name: 'text' }) !== '');
 
   function openSheet(): void {
     // This entry settles a follow-up that is due. A later one stays planned.

@@ -78,6 +78,8 @@ export function ClientList({ clients, filter }: { clients: Resource<Client[]>; f
 
   return (
     <ResourceList
+      // A new key resets the scroll position, so that a new order starts at its first row.
+      key={`${filter.stage}/${filter.sortOrder}`}
       resource={{ ...clients, data: filter.results }}
       renderItem={renderClient}
       emptyState={

@@ -37,7 +37,7 @@ function BudgetField({ control, name }: ClientFieldProps & { name: 'budgetMin' |
       control={control}
       name={name}
       label={t(`clients.fields.${name}`)}
-      suffix={t(`clients.units.${unit === 'wan' ? unit : kind}`)}
+      suffix={t(`property.units.${kind === 'rent' ? 'rent' : unit}`)}
       hint={yuan && unit === 'yuan' ? formatPrice(yuan, kind, language) : undefined}
       inputMode="decimal"
       fill
@@ -70,7 +70,7 @@ export function ClientNeedsFields({ control }: ClientFieldProps): ReactNode {
             control={control}
             name={name}
             label={t(`clients.fields.${name}`)}
-            suffix={name === 'rooms' ? undefined : t('clients.units.area')}
+            suffix={name === 'rooms' ? undefined : t('property.units.area')}
             inputMode="numeric"
             fill
           />

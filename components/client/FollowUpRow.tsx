@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { FollowUp } from '@/domain/clients/client';
@@ -17,9 +17,10 @@ import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { Row } from '../ui/Layout';
 import { IconTile, ListRow } from '../ui/ListRow';
-import { Sheet } from '../ui/Sheet';
+import { Sheet, type SheetProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/Toast';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
 
 const TILES = {
   call: { icon: 'phone', tone: 'brand' },
@@ -28,24 +29,31 @@ const TILES = {
   note: { icon: 'stickyNote', tone: 'warning' },
 } as const;
 
-function FollowUpEditor({ followUp, onClose }: { followUp: FollowUp; onClose: () => void }): ReactNode {
+/** Holds its form while it is closed, so that closing the sheet keeps the typed text. */
+function FollowUpEditorSheet({ followUp, ...sheet }: SheetProps & { followUp: FollowUp }): ReactNode {
   const { t } = useTranslation();
   const { writer } = useAccount();
   const addFollowUp = useAddFollowUp();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(followUpFormSchema),
-    defaultValues: { type: followUp.type, text: followUp.text },
+    values: { type: followUp.type, text: followUp.text },
   });
-  const submitForm = handleSubmit(({ text }) => writer.updateRecord('followUps', followUp, { text }).then(onClose));
+  useDiscardGuard(useFormState({ control }).isDirty);
+
+  const submitForm = handleSubmit(async (values) => {
+    await writer.updateRecord('followUps', followUp, { text: values.text });
+    reset(values);
+    sheet.onClose();
+  });
 
   async function deleteFollowUp(): Promise<void> {
-    onClose();
+    sheet.onClose();
     await writer.deleteRecord('followUps', followUp);
     showToast(t('clients.followUps.deleted'), { label: t('common.undo'), onPress: () => addFollowUp(followUp) });
   }
 
   return (
-    <>
+    <Sheet {...sheet}>
       <FormTextField control={control} name="text" label={t('clients.followUps.text')} multiline />
       <Row gap="sm">
         {followUp.durationSec === null && (
@@ -53,7 +61,7 @@ function FollowUpEditor({ followUp, onClose }: { followUp: FollowUp; onClose: ()
         )}
         <Button label={t('common.save')} fill onPress={submitForm} />
       </Row>
-    </>
+    </Sheet>
   );
 }
 
@@ -61,30 +69,36 @@ export function FollowUpRow({ followUp, nowMs }: { followUp: FollowUp; nowMs: nu
   const { t } = useTranslation();
   const language = useLanguage();
   const isOwner = useIsOwner(followUp);
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheetState, setSheetState] = useState<'unmounted' | 'open' | 'closed'>('unmounted');
   const { type, text, durationSec } = followUp;
   const heading = joinFacts([
     t(`clients.followUps.types.${type}`),
     durationSec !== null && formatDuration(durationSec, language),
   ]);
   const time = formatDayAndTime(followUp.at, nowMs, language);
+  const sheet = {
+    isOpen: sheetState === 'open',
+    onClose: () => setSheetState('closed'),
+    title: joinFacts([heading, time]),
+  };
 
   return (
     <>
       <ListRow
         leading={<IconTile {...TILES[type]} />}
-        title={type === 'note' ? text : joinFacts([heading, time])}
-        subtitle={type === 'note' ? time : text}
+        title={type === 'note' ? text : heading}
+        subtitle={type === 'note' ? time : joinFacts([time, text])}
         trailing={<DraftBadge collection="followUps" recordId={followUp.id} />}
-        onPress={isOwner || text ? () => setIsOpen(true) : undefined}
+        onPress={isOwner || text ? () => setSheetState('open') : undefined}
       />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={joinFacts([heading, time])}>
-        {isOwner ? (
-          <FollowUpEditor followUp={followUp} onClose={() => setIsOpen(false)} />
+      {sheetState !== 'unmounted' &&
+        (isOwner ? (
+          <FollowUpEditorSheet {...sheet} followUp={followUp} />
         ) : (
-          <Text selectable>{text}</Text>
-        )}
-      </Sheet>
+          <Sheet {...sheet}>
+            <Text selectable>{text}</Text>
+          </Sheet>
+        ))}
     </>
   );
 }

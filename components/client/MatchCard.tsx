@@ -45,7 +45,7 @@ export function MatchCard({ client, listing, reasons, fitsSincePriceCut, childre
             icon="calendarPlus"
             shape="square"
             variant="tinted"
-            label={t('clients.bookViewing')}
+            label={t('agenda.viewing.book')}
             onPress={() => router.push(`/agenda/viewing?clientId=${client.id}&listingId=${listing.id}`)}
           />
         )}

@@ -9,8 +9,8 @@ import type { ListingMatch } from '@/domain/clients/matching';
 import { getCoverUrl } from '@/domain/listings/listing';
 import { useMatchingListings } from '@/hooks/useClients';
 import { useIsOwner } from '@/hooks/useScope';
-import { formatMatchReasons } from '@/lib/format/client';
 import { formatListingName, formatListingPrice } from '@/lib/format/listing';
+import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
 
 import { ChipScroller } from '../ui/Chip';
@@ -23,6 +23,7 @@ import { Touchable } from '../ui/Touchable';
 const MAX_TILE_COUNT = 6;
 
 function MatchTile({ match }: { match: ListingMatch }): ReactNode {
+  const { t } = useTranslation();
   const language = useLanguage();
   const { listing } = match;
   const name = formatListingName(listing, language);
@@ -35,7 +36,7 @@ function MatchTile({ match }: { match: ListingMatch }): ReactNode {
         {name}
       </Text>
       <Text variant="caption" color={match.reasons.includes('overBudget') ? 'warning' : 'success'}>
-        {formatMatchReasons(match, language)}
+        {joinFacts(match.reasons.map((reason) => t(`clients.reasons.${reason}`)))}
       </Text>
     </Touchable>
   );

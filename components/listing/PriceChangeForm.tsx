@@ -65,7 +65,7 @@ export function PriceChangeForm({ listing, onSaved }: { listing: Listing; onSave
         name="price"
         label={t('listings.price.new')}
         hint={t('listings.price.current', { price: currentPrice })}
-        suffix={t(`listings.price.units.${listing.kind}`)}
+        suffix={t(`property.units.${listing.kind === 'rent' ? 'rent' : unit}`)}
         inputMode="decimal"
         autoFocus
         selectTextOnFocus

@@ -36,19 +36,13 @@ export function PriceFields({ form }: SectionProps): ReactNode {
   return (
     <Column gap="sm">
       <Row gap="sm" align="flex-start">
-        <ListingTextField
-          fill
-          form={form}
-          name="areaM2"
-          keyboardType="decimal-pad"
-          suffix={t('listingEditor.units.area')}
-        />
+        <ListingTextField fill form={form} name="areaM2" keyboardType="decimal-pad" suffix={t('property.units.area')} />
         <ListingTextField
           fill
           form={form}
           name="price"
           keyboardType="decimal-pad"
-          suffix={t(`listingEditor.units.${kind === 'rent' ? 'rent' : values.salePriceUnit}`)}
+          suffix={t(`property.units.${kind === 'rent' ? 'rent' : values.salePriceUnit}`)}
         />
       </Row>
       {summary !== '' && (

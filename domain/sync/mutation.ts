@@ -13,7 +13,7 @@ export interface MutationFailure {
   serverValues?: FieldValues;
 }
 
-export interface QueuedCall {
+interface QueuedCall {
   name: string;
   input: FieldValues;
   /** True when more input fields wait in the secure store. */

@@ -22,7 +22,7 @@ import { decodeRecord } from '@/domain/record';
 import { throwAppError, toAppError } from './errors';
 import type { Firebase } from './firebase';
 
-export interface QueryRequest {
+interface QueryRequest {
   definition: QueryDefinition;
   /** One value per filter. Pass a Date for a field that is stored as a timestamp. */
   values: unknown[];

@@ -1,5 +1,5 @@
 import type { AgendaItem } from '@/domain/agenda/agenda';
-import type { Match, Needs } from '@/domain/clients/matching';
+import type { Needs } from '@/domain/clients/matching';
 import type { Language } from '@/domain/language';
 import { getRegionName } from '@/domain/regions';
 
@@ -33,11 +33,6 @@ export function formatNeeds(needs: Needs, language: Language): string {
     formatLayout(needs, language),
     formatDistricts(needs.districts, language),
   ]);
-}
-
-export function formatMatchReasons({ reasons }: Pick<Match, 'reasons'>, language: Language): string {
-  const labels = reasons.map((reason) => i18n.t(`clients.reasons.${reason}`, { lng: language }));
-  return joinNames(labels, language);
 }
 
 export function formatAgendaTitle(item: AgendaItem, language: Language): string {

@@ -10,6 +10,7 @@ import { ScopeFilter, useHasScopeFilter } from '@/components/store/ScopeFilter';
 import { IconButton } from '@/components/ui/Button';
 import { ChipScroller } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
+import { SearchToggle } from '@/components/ui/SearchToggle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SearchField } from '@/components/ui/TextField';
 import { useNewLeads } from '@/hooks/useLeads';
@@ -40,11 +41,7 @@ export default function ClientsScreen(): ReactNode {
       isTab
       actions={
         <>
-          <IconButton
-            icon={isSearching ? 'x' : 'search'}
-            label={t(isSearching ? 'common.cancel' : 'common.search')}
-            onPress={toggleSearch}
-          />
+          <SearchToggle isSearching={isSearching} onToggle={toggleSearch} />
           <IconButton
             icon="userPlus"
             variant="primary"

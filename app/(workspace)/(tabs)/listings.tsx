@@ -8,6 +8,7 @@ import { ListingsToolbar } from '@/components/listing/ListingsToolbar';
 import { IconButton } from '@/components/ui/Button';
 import { ResourceList } from '@/components/ui/ResourceList';
 import { Screen } from '@/components/ui/Screen';
+import { SearchToggle } from '@/components/ui/SearchToggle';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import type { Listing } from '@/domain/listings/listing';
 import { useListingResults, useListings } from '@/hooks/useListings';
@@ -36,11 +37,7 @@ export default function ListingsScreen(): ReactNode {
       isTab
       actions={
         <>
-          <IconButton
-            icon={isSearching ? 'x' : 'search'}
-            label={isSearching ? t('listings.closeSearch') : t('common.search')}
-            onPress={toggleSearch}
-          />
+          <SearchToggle isSearching={isSearching} onToggle={toggleSearch} />
           <IconButton
             icon="plus"
             variant="primary"

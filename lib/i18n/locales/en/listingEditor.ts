@@ -85,12 +85,6 @@ export const listingEditor = {
   },
   chooseDistrict: 'Choose a district',
   districtAverage: '{{district}} average {{price}}',
-  units: {
-    area: 'm²',
-    wan: '× ¥10,000',
-    yuan: 'yuan',
-    rent: '¥/month',
-  },
   floorBandHint: 'Enough on its own if you don’t know the exact floor.',
   verificationHint: 'Issued by the housing authority for this property.',
   hasLift: {

@@ -1,6 +1,5 @@
 export const listings = {
   add: 'New listing',
-  closeSearch: 'Close search',
   sortBy: 'Sort by',
   sorts: {
     updated: 'Last updated',
@@ -107,10 +106,6 @@ export const listings = {
     new: 'New price',
     current: 'Current price: {{price}}',
     changed: 'Price changed',
-    units: {
-      sale: 'yuan',
-      rent: 'yuan/month',
-    },
   },
   links: {
     calculator: 'Mortgage and taxes',

@@ -52,6 +52,12 @@ export const property = {
     northeast: 'Northeast',
     northwest: 'Northwest',
   },
+  units: {
+    area: 'm²',
+    wan: '× ¥10,000',
+    yuan: 'yuan',
+    rent: '¥/mo',
+  },
   fields: {
     status: 'Status',
     kind: 'Sale or rent',

@@ -31,7 +31,7 @@ export const calls: Translation<typeof english> = {
     connected: '离开应用不影响通话。',
     ended: '通话已自动记录。',
     cancelled: '通话在接通前已结束。',
-    missed: '对方通过门户名片给你打了电话。',
+    missed: '对方通过平台名片给你打了电话。',
     agentNoAnswer: '请检查手机是否拦截了陌生来电。',
     noAnswer: '可以稍后再试。',
     failed: '转接服务未能接通，请重试。',
@@ -43,7 +43,7 @@ export const calls: Translation<typeof english> = {
   notePlaceholder: '这次聊了什么？',
   ownerNoteHint: '将保存到这套房源的内部备注。',
   emptyTitle: '还没有通话记录',
-  emptyMessage: '你打给客户、业主的电话，以及来自门户名片的来电，都会显示在这里。',
+  emptyMessage: '你打给客户、业主的电话，以及来自平台名片的来电，都会显示在这里。',
   openClients: '查看客户',
   errors: {
     noPhoneToCall: '还没有电话号码，请先添加。',

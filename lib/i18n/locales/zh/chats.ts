@@ -5,7 +5,7 @@ export const chats: Translation<typeof english> = {
   messages: '聊天',
   searchPlaceholder: '搜索姓名或最近消息',
   emptyTitle: '还没有聊天',
-  emptyMessage: '客户会通过你在门户上的名片发来消息，你也可以从线索主动发起聊天。',
+  emptyMessage: '客户会通过你在平台上的名片发来消息，你也可以从线索主动发起聊天。',
   openLeads: '查看线索',
   contactOff: '你已关闭联系方式，新客户无法给你发消息或打电话。',
   contactOffAction: '去设置',
@@ -16,9 +16,9 @@ export const chats: Translation<typeof english> = {
     listing: '[房源]',
     draft: '[草稿]',
   },
-  portalUser: '门户用户',
+  portalUser: '平台用户',
   openClient: '查看{{name}}',
-  fromCard: '对方通过门户名片联系了你。',
+  fromCard: '对方通过平台名片联系了你。',
   saveAsClient: '存为客户',
   savedAsClient: '已存为客户',
   addNeeds: '补充需求',
@@ -55,7 +55,7 @@ export const chats: Translation<typeof english> = {
   openChat: '查看',
   searchRecipients: '搜索姓名',
   noRecipients: '暂无可发送的对象',
-  noRecipientsMessage: '只有来自门户的客户才能在线聊天。',
+  noRecipientsMessage: '只有来自平台的客户才能在线聊天。',
   unavailable: '无法在线聊天',
   quickReplies: {
     title: '常用语',
@@ -75,7 +75,7 @@ export const chats: Translation<typeof english> = {
     },
   },
   errors: {
-    notPortalUser: '这位客户不是门户用户，请改用电话联系。',
+    notPortalUser: '这位客户不是平台用户，请改用电话联系。',
     messageTooLong: '每条消息最多{{maxLength}}个字。',
   },
 };

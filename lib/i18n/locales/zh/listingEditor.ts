@@ -88,12 +88,6 @@ export const listingEditor: Translation<typeof english> = {
   },
   chooseDistrict: '选择区域',
   districtAverage: '{{district}}均价{{price}}',
-  units: {
-    area: '㎡',
-    wan: '万',
-    yuan: '元',
-    rent: '元/月',
-  },
   floorBandHint: '不清楚具体楼层时，只选楼层位置即可。',
   verificationHint: '住建部门核验房源后发放的编码。',
   hasLift: {

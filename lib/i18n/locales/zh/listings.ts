@@ -3,7 +3,6 @@ import type { listings as english } from '../en/listings';
 
 export const listings: Translation<typeof english> = {
   add: '新增房源',
-  closeSearch: '关闭搜索',
   sortBy: '排序方式',
   sorts: {
     updated: '最近更新',
@@ -105,10 +104,6 @@ export const listings: Translation<typeof english> = {
     new: '新价格',
     current: '当前价格：{{price}}',
     changed: '价格已调整',
-    units: {
-      sale: '万',
-      rent: '元/月',
-    },
   },
   links: {
     calculator: '房贷与税费计算',

@@ -55,6 +55,12 @@ export const property: Translation<typeof english> = {
     northeast: '东北',
     northwest: '西北',
   },
+  units: {
+    area: '㎡',
+    wan: '万',
+    yuan: '元',
+    rent: '元/月',
+  },
   fields: {
     status: '状态',
     kind: '租售类型',

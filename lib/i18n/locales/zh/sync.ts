@@ -21,7 +21,7 @@ export const sync: Translation<typeof english> = {
   discard: {
     title: '放弃这项草稿？',
     edit: '这次修改将丢失，记录会恢复为已同步的内容。',
-    creation: '这条记录只保存在本机。放弃后，它和依赖它的草稿都会丢失。',
+    creation: '这条记录只保存在本机。放弃后，它和相关的草稿都会丢失。',
     confirm: '放弃草稿',
   },
   conflict: {
@@ -43,8 +43,8 @@ export const sync: Translation<typeof english> = {
   records: {
     agents: '个人资料',
     alerts: '数据提醒',
-    chats: '会话',
-    clients: '客源',
+    chats: '聊天',
+    clients: '客户',
     deals: '交易',
     followUps: '跟进',
     leads: '线索',
@@ -65,7 +65,7 @@ export const sync: Translation<typeof english> = {
     phoneMasked: '电话',
     budgetMin: '最低预算',
     budgetMax: '最高预算',
-    rooms: '房间',
+    rooms: '居室',
     areaMinM2: '最小面积',
     areaMaxM2: '最大面积',
     notes: '备注',
@@ -90,7 +90,7 @@ export const sync: Translation<typeof english> = {
     photoUrl: '头像',
     introduction: '个人介绍',
     licenseNumber: '从业信息卡号',
-    quickReplies: '快捷回复',
+    quickReplies: '常用语',
     mutedNotifications: '已关闭的通知',
     priceAlertPercent: '价格提醒（%）',
   },
