@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { processListing } from '@/functions/src/listings/processListing';
 import { retryFailedSyncs } from '@/functions/src/portal/portalSync';
 import {
   getBidThreshold,
@@ -11,7 +12,7 @@ import {
 import { ClickProcessor } from '@/functions/src/promotions/clickProcessor';
 import { refreshRankBands } from '@/functions/src/promotions/jobs';
 import { promotionPortalTarget } from '@/functions/src/promotions/promotionPortalTarget';
-import { processPromotedListing, processPromotion } from '@/functions/src/promotions/triggers';
+import { processPromotion } from '@/functions/src/promotions/triggers';
 
 import { createIsolatedBackend } from '../support/backend';
 import { listPromotionRequests, seedAdvertiser } from '../support/promotionBackend';
@@ -201,7 +202,7 @@ test('sends the new orderingWeight when the quality of a rental changes', async 
   const before = await readDocument(ref.path);
   await ref.update({ videoUrl: 'file:///walkthrough.mp4' });
 
-  await processPromotedListing(dependencies, { ref, before, after: await readDocument(ref.path) });
+  await processListing(dependencies, { ref, before, after: await readDocument(ref.path) });
   await runTrigger();
 
   expect(await readLastRequest()).toMatchObject({ orderingWeight: (24 + 15) * 2 });

@@ -1,9 +1,10 @@
 import { UNUSED_MEDIA_RETENTION_MS } from '@/domain/media/retention';
 import { getTourId } from '@/domain/studio/vrTour';
 import { buildTombstone } from '@/functions/src/core/records';
+import { setListingStatus } from '@/functions/src/listings/setListingStatus';
 import { removeUnusedMedia } from '@/functions/src/media/unusedMedia';
 import { processTour } from '@/functions/src/studio/processTour';
-import { removeListingTour, retryTour, saveTour } from '@/functions/src/studio/tours';
+import { retryTour, saveTour } from '@/functions/src/studio/tours';
 
 import { createIsolatedBackend } from '../support/backend';
 import { buildListing } from '../support/builders';
@@ -149,7 +150,7 @@ test('keeps a recreated tour when the trigger of the deletion arrives late', asy
 test('deletes the tour and the panoramas of a removed listing', async () => {
   const { agent, listing, readyTour, runTrigger, readTour } = await setUpReadyTour();
 
-  await removeListingTour(dependencies, { after: { ...listing, status: 'removed' } });
+  await setListingStatus(dependencies, { listingId: listing.id, status: 'removed' }, agent);
   await runTrigger(readyTour);
 
   expect((await readTour()).isDeleted).toBe(true);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AgentCard } from '@/domain/agents/card';
+import type { PublicProfile } from '@/domain/agents/card';
 import type { Listing } from '@/domain/listings/listing';
 import { getRegionName } from '@/domain/regions';
 import { joinFacts } from '@/lib/format/text';
@@ -17,7 +17,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
 /** Pictures the portal's contact buttons. They are not controls here. */
-function ContactBadges({ card, tone }: { card: AgentCard; tone: 'brand' | 'glass' }): ReactNode {
+function ContactBadges({ card, tone }: { card: PublicProfile; tone: 'brand' | 'glass' }): ReactNode {
   const { t } = useTranslation();
   if (!card.contactVisible) return null;
   return (
@@ -28,7 +28,7 @@ function ContactBadges({ card, tone }: { card: AgentCard; tone: 'brand' | 'glass
   );
 }
 
-function AgentPagePlacement({ card }: { card: AgentCard }): ReactNode {
+function AgentPagePlacement({ card }: { card: PublicProfile }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
@@ -64,7 +64,7 @@ function AgentPagePlacement({ card }: { card: AgentCard }): ReactNode {
 }
 
 /** The card as the portal shows it on the agent's page, on a listing's page and in search results. */
-export function CardPlacements({ card, listing }: { card: AgentCard; listing: Listing | undefined }): ReactNode {
+export function CardPlacements({ card, listing }: { card: PublicProfile; listing: Listing | undefined }): ReactNode {
   const { t } = useTranslation();
   const { name, photoUrl } = card;
   const storeName = card.storeName ?? t('account.card.independent');

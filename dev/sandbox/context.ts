@@ -1,6 +1,6 @@
 import type { Router } from 'express';
 
-import type { AgentCard } from '@/domain/agents/card';
+import type { PublicProfile } from '@/domain/agents/card';
 import type { PortalListing } from '@/functions/src/partners/portalListings';
 
 import type { BackendAddress } from '../settings';
@@ -29,7 +29,7 @@ export interface Sandbox {
   /** The published listings by id. */
   listings: Map<string, PortalListing & { portalRef: string }>;
   /** The agents' public cards by agent id. */
-  agentCards: Map<string, AgentCard>;
+  agentCards: Map<string, PublicProfile>;
   /** Returns false when the portal already holds a newer version of the resource at `path`. */
   acceptVersion: (path: string, version: number) => boolean;
 }

@@ -6,9 +6,9 @@ import { QUERIES } from '@/domain/statistics/queries';
 import { addDays, DAY_MS, getDayStartMs, getShanghaiDay, HOUR_MS, listDaysUntil, type Day } from '@/domain/time';
 import { hashId } from '@/functions/src/core/hash';
 import { queryRecords } from '@/functions/src/core/queries';
-import { buildDocument, requireOwnRecord } from '@/functions/src/core/records';
+import { buildDocument, modifyRecord, requireOwnRecord } from '@/functions/src/core/records';
 import { refreshPlacement } from '@/functions/src/promotions/listingPromotion';
-import { modifyPromotion, readLeadCount } from '@/functions/src/promotions/promotionRecords';
+import { readLeadCount } from '@/functions/src/promotions/promotionRecords';
 import { incrementStats } from '@/functions/src/statistics/incrementStats';
 
 import { DEMO_AGENTS } from './agents';
@@ -114,7 +114,9 @@ async function seedPromotion(context: SeedContext, agentId: string, seed: Promot
       clickCount,
     },
   );
-  await modifyPromotion(context.db, promotion.id, (current) => transformPromotion(rollOverPromotion(current, today)));
+  await modifyRecord(context.db, 'promotions', promotion.id, (current) =>
+    transformPromotion(rollOverPromotion(current, today)),
+  );
   // The listing's trigger can have stored its `portalRef` since the read above.
   await refreshPlacement(context.db, listingId);
   await seedCharges(context, promotion, clickCounts);

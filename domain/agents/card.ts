@@ -15,9 +15,9 @@ export const cardFormSchema = z.object({
 });
 
 /** What the portal shows of an agent. */
-export type AgentCard = z.output<typeof cardFormSchema> & Pick<Agent, 'storeName' | 'contactVisible'>;
+export type PublicProfile = z.output<typeof cardFormSchema> & Pick<Agent, 'storeName' | 'contactVisible'>;
 
-export function buildAgentCard(agent: Agent): AgentCard {
+export function buildPublicProfile(agent: Agent): PublicProfile {
   const { photoUrl, name, city, districts, licenseNumber, storeName, contactVisible } = agent;
   const introduction = maskPhonesInText(agent.introduction).text;
   return { photoUrl, name, city, districts, licenseNumber, introduction, storeName, contactVisible };

@@ -12,6 +12,7 @@ import { createDependencies, type Dependencies, type Environment } from './depen
 import { createLeadFunctions } from './leads';
 import { createListingFunctions } from './listings';
 import { createMediaFunctions } from './media';
+import { createPortalFunctions } from './portal';
 import { createPromotionFunctions } from './promotions';
 import { createPushFunctions } from './push';
 import { createSpreadsheetFunctions } from './spreadsheets';
@@ -38,6 +39,7 @@ export function createFunctions(
     ...createLeadFunctions(builders),
     ...createListingFunctions(builders),
     ...createMediaFunctions(builders),
+    ...createPortalFunctions(builders),
     ...createPromotionFunctions(builders),
     ...createPushFunctions(builders),
     ...createSpreadsheetFunctions(builders),

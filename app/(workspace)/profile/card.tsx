@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { retryCardSyncContract } from '@/domain/account/contracts';
-import { buildAgentCard } from '@/domain/agents/card';
+import { buildPublicProfile } from '@/domain/agents/card';
 import { useCallable } from '@/hooks/useCallable';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
@@ -38,7 +38,7 @@ export default function ProfileCardScreen(): ReactNode {
           />
         )}
         <ContactSwitch />
-        <CardPlacements card={buildAgentCard(profile)} listing={listing} />
+        <CardPlacements card={buildPublicProfile(profile)} listing={listing} />
       </ScrollBody>
     </Screen>
   );

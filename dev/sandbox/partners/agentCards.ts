@@ -1,11 +1,11 @@
-import type { AgentCard } from '@/domain/agents/card';
+import type { PublicProfile } from '@/domain/agents/card';
 import { getRegionName } from '@/domain/regions';
 
 import { getSandboxMediaUrl, type BackendAddress } from '../../settings';
 import type { Sandbox } from '../context';
 import { html, type Html } from '../html';
 
-function renderCard(address: BackendAddress, agentId: string, card: AgentCard): Html {
+function renderCard(address: BackendAddress, agentId: string, card: PublicProfile): Html {
   const districtNames = card.districts.map((district) => getRegionName(district, 'zh')).join('、');
   const contactLinks = html`<a href="/chats?agentId=${agentId}">Chat</a> <a href="/phone?agentId=${agentId}">Call</a>`;
   return html`<article>

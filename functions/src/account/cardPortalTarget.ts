@@ -1,10 +1,10 @@
-import { buildAgentCard, type AgentCard } from '@/domain/agents/card';
+import { buildPublicProfile, type PublicProfile } from '@/domain/agents/card';
 
-import { putAgentCard } from '../partners/portalAgents';
+import { putPublicProfile } from '../partners/portalAgents';
 import type { PortalTarget } from '../portal/portalSync';
 
-export const cardPortalTarget: PortalTarget<'agents', AgentCard, void> = {
+export const cardPortalTarget: PortalTarget<'agents', PublicProfile, void> = {
   collection: 'agents',
-  buildPayload: buildAgentCard,
-  sendPayload: (portal, { recordId, payload, version }) => putAgentCard(portal, recordId, { ...payload, version }),
+  buildPayload: buildPublicProfile,
+  sendPayload: (portal, { recordId, payload, version }) => putPublicProfile(portal, recordId, { ...payload, version }),
 };

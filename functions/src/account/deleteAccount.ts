@@ -3,28 +3,21 @@ import { randomUUID } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
 
 import type { Agent } from '@/domain/agents/agent';
-import { QUERIES } from '@/domain/agents/queries';
 import { AppError } from '@/domain/errors';
 
 import { getPhoneIndexPath } from '../auth/signIn';
 import { redeemCode, sendCode } from '../auth/signInCodes';
 import { readPhone } from '../contacts/phones';
-import { queryRecords, readPages } from '../core/queries';
+import { readPages } from '../core/queries';
 import { buildTombstone, type ReadContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
-import { leaveStore } from '../stores/changeMembership';
+import { assertStoreHandedOver, leaveStore } from '../stores/changeMembership';
 import { eraseAccount, type AccountDeletion } from './eraseAccount';
 
 async function requireAgentPhone(context: ReadContext, agentId: string): Promise<string> {
   const phone = await readPhone(context, 'agents', agentId);
   if (!phone) throw new AppError('notAllowed', `agent (${agentId}) has no verified phone`);
   return phone;
-}
-
-/** `leaveStore` enforces this. Checking it first spares the agent a code that they could not use. */
-async function assertStoreHandedOver(context: ReadContext, { role, storeId }: Agent): Promise<void> {
-  const members = role === 'manager' ? await queryRecords(context, QUERIES.storeMembers, [storeId], 2) : [];
-  if (members.length > 1) throw new AppError('storeNeedsManager', `store (${storeId}) has other members`);
 }
 
 /** A failure is only logged, because the deletion stays on record and `resumeAccountDeletions` continues it. */
@@ -35,6 +28,7 @@ async function tryToEraseAccount(dependencies: Dependencies, agentId: string): P
 }
 
 export async function requestDeletionCode(dependencies: Dependencies, _input: object, agent: Agent): Promise<void> {
+  // `leaveStore` enforces this too. Checking it first spares the agent a code that they could not use.
   await assertStoreHandedOver(dependencies, agent);
   await sendCode(dependencies, await requireAgentPhone(dependencies, agent.id));
 }

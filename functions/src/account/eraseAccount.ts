@@ -1,8 +1,9 @@
-import { FieldValue, type DocumentReference, type Query, type WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { QUERIES } from '@/domain/account/queries';
 
-import { buildQuery, readPages } from '../core/queries';
+import { writeQueryResults } from '../core/batches';
+import { buildQuery } from '../core/queries';
 import { readDocument, readRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { withdrawFromPortal } from './withdrawFromPortal';
@@ -11,17 +12,6 @@ import { withdrawFromPortal } from './withdrawFromPortal';
 export interface AccountDeletion {
   /** Replaces `agentId` on charges and top-ups. Nothing links it to the agent once this document is gone. */
   ledgerId: string;
-}
-
-async function writeMatches(
-  query: Query,
-  addWrite: (batch: WriteBatch, ref: DocumentReference) => unknown,
-): Promise<void> {
-  for await (const page of readPages(query.select())) {
-    const batch = query.firestore.batch();
-    for (const { ref } of page) addWrite(batch, ref);
-    await batch.commit();
-  }
 }
 
 function closeWallet({ db, getNowMs }: Dependencies, agentId: string, ledgerId: string): Promise<void> {
@@ -38,7 +28,7 @@ async function anonymiseLedger({ db }: Dependencies, agentId: string, ledgerId: 
     topUps: { agentId: ledgerId, paymentUrl: FieldValue.delete() },
   };
   for (const [collection, changes] of Object.entries(changesByCollection)) {
-    await writeMatches(db.collection(collection).where('agentId', '==', agentId), (batch, ref) =>
+    await writeQueryResults(db.collection(collection).where('agentId', '==', agentId), (batch, ref) =>
       batch.update(ref, changes),
     );
   }
@@ -52,7 +42,7 @@ async function deleteOwnedDocuments({ db }: Dependencies, agentId: string): Prom
     buildQuery(db, QUERIES.messagesOfAgent, [agentId]),
     ...collections.map((collection) => collection.where('agentId', '==', agentId)),
   ];
-  for (const query of queries) await writeMatches(query, (batch, ref) => batch.delete(ref));
+  for (const query of queries) await writeQueryResults(query, (batch, ref) => batch.delete(ref));
 }
 
 /** Every step can be repeated, so an interrupted run is resumed by running it again. */

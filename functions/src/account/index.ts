@@ -1,7 +1,7 @@
 import { deleteAccountContract, requestDeletionCodeContract, retryCardSyncContract } from '@/domain/account/contracts';
 
 import type { CloudFunctions, FunctionBuilders } from '../core/builders';
-import { PORTAL_RETRY_SCHEDULE, retryFailedSyncs, syncToPortal } from '../portal/portalSync';
+import { syncToPortal } from '../portal/portalSync';
 import { cardPortalTarget } from './cardPortalTarget';
 import { deleteAccount, requestDeletionCode, resumeAccountDeletions } from './deleteAccount';
 
@@ -10,9 +10,6 @@ export function createAccountFunctions({ buildCallable, buildJob, buildTrigger }
     syncAgentCard: buildTrigger('agents', (dependencies, { ref }) => syncToPortal(dependencies, cardPortalTarget, ref)),
     retryCardSync: buildCallable(retryCardSyncContract, (dependencies, _input, agent) =>
       syncToPortal(dependencies, cardPortalTarget, dependencies.db.doc(`agents/${agent.id}`), { isRetry: true }),
-    ),
-    retryFailedCards: buildJob(PORTAL_RETRY_SCHEDULE, (dependencies) =>
-      retryFailedSyncs(dependencies, cardPortalTarget),
     ),
     requestDeletionCode: buildCallable(requestDeletionCodeContract, requestDeletionCode),
     deleteAccount: buildCallable(deleteAccountContract, deleteAccount, { timeoutSeconds: 540 }),

@@ -5,7 +5,7 @@ import { readRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { listingPortalTarget } from '../listings/listingPortalTarget';
 import { changeListingStatus } from '../listings/setListingStatus';
-import { withdrawAgentCard } from '../partners/portalAgents';
+import { withdrawPublicProfile } from '../partners/portalAgents';
 import { syncToPortal, toMicroseconds } from '../portal/portalSync';
 import { promotionPortalTarget } from '../promotions/promotionPortalTarget';
 import { livePortalTarget } from '../studio/portalTargets';
@@ -47,5 +47,5 @@ export async function withdrawFromPortal(dependencies: Dependencies, agentId: st
     await syncToPortal(dependencies, livePortalTarget, ref, { isRetry: true });
     await assertPortalConfirmed(ref);
   });
-  await withdrawAgentCard(partners.portal, agentId, toMicroseconds(Timestamp.now()));
+  await withdrawPublicProfile(partners.portal, agentId, toMicroseconds(Timestamp.now()));
 }

@@ -4,7 +4,7 @@ import { AppError } from '@/domain/errors';
 import { maskPhone } from '@/domain/phone';
 import { DAY_MS } from '@/domain/time';
 
-import { getPhonePath, isAssignedPhone, type PhoneDocument } from '../contacts/phones';
+import { isAssignedPhone, writePhone } from '../contacts/phones';
 import type { Caller } from '../core/callable';
 import { hashWithSecret } from '../core/hash';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
@@ -25,9 +25,8 @@ function getOrCreateUid({ db, hashSecret }: Dependencies, phone: string): Promis
     const indexEntry = await readDocument<{ agentId: string }>({ db, transaction }, indexPath);
     if (indexEntry) return indexEntry.agentId;
     const agentId = randomUUID();
-    const phoneDocument: PhoneDocument = { agentId, collection: 'agents', recordId: agentId, phone };
     transaction.create(db.doc(indexPath), { agentId });
-    transaction.create(db.doc(getPhonePath('agents', agentId)), phoneDocument);
+    writePhone(db, transaction, { agentId, collection: 'agents', recordId: agentId, phone });
     return agentId;
   });
 }

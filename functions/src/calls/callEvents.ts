@@ -10,8 +10,9 @@ import {
 import { QUERIES } from '@/domain/calls/queries';
 
 import { logContact } from '../chats/logContact';
-import { buildQuery, readPages } from '../core/queries';
-import { addTimestamp, decodeSnapshot, readRecord, type TransactionContext } from '../core/records';
+import { processQueryResults } from '../core/batches';
+import { buildQuery } from '../core/queries';
+import { addTimestamp, modifyRecord, readRecord, type TransactionContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { notifyAgent, type AgentNotification } from '../push/notifyAgent';
 
@@ -65,18 +66,13 @@ export async function applyCallEvent(dependencies: Dependencies, event: CallEven
 
 /** Marks the call failed if `shouldFail` still holds. It sets no duration, so a later report of the relay applies. */
 export function failCall({ db }: Dependencies, callId: string, shouldFail: (call: Call) => boolean): Promise<void> {
-  return db.runTransaction(async (transaction) => {
-    const call = await readRecord({ db, transaction }, 'calls', callId);
-    if (call && shouldFail(call)) transaction.update(db.doc(`calls/${callId}`), addTimestamp({ status: 'failed' }));
-  });
+  return modifyRecord(db, 'calls', callId, (call): Partial<Call> => (shouldFail(call) ? { status: 'failed' } : {}));
 }
 
-export async function closeStaleCalls(dependencies: Dependencies): Promise<void> {
-  const nowMs = dependencies.getNowMs();
-  for await (const page of readPages(buildQuery(dependencies.db, QUERIES.callsByStatus, [ACTIVE_CALL_STATUSES]))) {
-    const staleCalls = page
-      .flatMap((document) => decodeSnapshot<Call>(document) ?? [])
-      .filter((call) => isCallStale(call, nowMs));
-    await Promise.all(staleCalls.map(({ id }) => failCall(dependencies, id, (call) => isCallStale(call, nowMs))));
-  }
+export function closeStaleCalls(dependencies: Dependencies): Promise<void> {
+  const isStale = (call: Call): boolean => isCallStale(call, dependencies.getNowMs());
+  const activeQuery = buildQuery(dependencies.db, QUERIES.callsByStatus, [ACTIVE_CALL_STATUSES]);
+  return processQueryResults<Call>(activeQuery, async (call) => {
+    if (isStale(call)) await failCall(dependencies, call.id, isStale);
+  });
 }

@@ -5,8 +5,8 @@ import { maskPhone } from '@/domain/phone';
 import type { FieldValues } from '@/domain/record';
 
 import { findChatClient } from '../chats/chatRecords';
-import { findClientIdByPhone, readPhone } from '../contacts/phones';
-import { buildDocument, readRecord, requireOwnRecord, type ReadContext } from '../core/records';
+import { findClientByPhone, readPhone } from '../contacts/phones';
+import { buildDocument, requireOwnRecord, type ReadContext } from '../core/records';
 
 /** The other party of a call. `phone` is the raw number. */
 export interface CallContact extends Pick<Call, 'agentId' | 'target' | 'clientId' | 'contactName'> {
@@ -15,9 +15,7 @@ export interface CallContact extends Pick<Call, 'agentId' | 'target' | 'clientId
 
 /** Recognises a client by portal account, and otherwise by number. */
 export async function identifyChatContact(context: ReadContext, chat: Chat, phone: string): Promise<CallContact> {
-  let client = await findChatClient(context, chat);
-  const phoneOwnerId = !client && (await findClientIdByPhone(context, chat.agentId, phone));
-  if (phoneOwnerId) client = await readRecord(context, 'clients', phoneOwnerId);
+  const client = (await findChatClient(context, chat)) ?? (await findClientByPhone(context, chat.agentId, phone));
   return {
     agentId: chat.agentId,
     target: { collection: 'chats', recordId: chat.id },

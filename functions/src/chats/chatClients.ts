@@ -6,9 +6,9 @@ import type { openChatContract, saveChatAsClientContract, saveChatPhoneContract 
 import { EMPTY_CLIENT_CONTENT } from '@/domain/clients/client';
 import { AppError } from '@/domain/errors';
 
-import { findClientIdByPhone, getPhonePath, readPhone, type PhoneDocument } from '../contacts/phones';
+import { findClientByPhone, readPhone, writePhone } from '../contacts/phones';
 import { setContactPhone } from '../contacts/setContactPhone';
-import { addTimestamp, buildDocument, readRecord, requireOwnRecord } from '../core/records';
+import { addTimestamp, buildDocument, requireOwnRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { findChatClient, readOrBuildChat, writeChat } from './chatRecords';
 import { logChat } from './logContact';
@@ -42,8 +42,7 @@ export function saveChatAsClient(
 
     const { portalUserRef, displayName, phoneMasked, lastMessage } = chat;
     const phone = await readPhone(context, 'chats', chatId);
-    const phoneOwnerId = phone && (await findClientIdByPhone(context, agentId, phone));
-    const phoneOwner = phoneOwnerId ? await readRecord(context, 'clients', phoneOwnerId) : undefined;
+    const phoneOwner = phone ? await findClientByPhone(context, agentId, phone) : undefined;
     const isLink = phoneOwner !== undefined && !phoneOwner.portalUserRef;
     const clientId = isLink ? phoneOwner.id : randomUUID();
     const clientRef = db.doc(`clients/${clientId}`);
@@ -54,10 +53,8 @@ export function saveChatAsClient(
     }
 
     // No two clients share a number, so one that belongs to another portal user's client stays there.
-    if (phone && !phoneOwner) {
-      const phoneDocument: PhoneDocument = { agentId, collection: 'clients', recordId: clientId, phone };
-      transaction.set(db.doc(getPhonePath('clients', clientId)), phoneDocument);
-    }
+    if (phone && !phoneOwner)
+      writePhone(db, transaction, { agentId, collection: 'clients', recordId: clientId, phone });
     const client = buildDocument<'clients'>(agentId, {
       ...EMPTY_CLIENT_CONTENT,
       name: displayName,

@@ -4,7 +4,7 @@ import type { Client } from '@/domain/clients/client';
 import { QUERIES } from '@/domain/clients/queries';
 import { maskPhone } from '@/domain/phone';
 
-import { getPhonePath, type PhoneDocument } from '../contacts/phones';
+import { writePhone } from '../contacts/phones';
 import { queryRecords } from '../core/queries';
 import { addTimestamp, readRecord, type ReadContext, type TransactionContext } from '../core/records';
 
@@ -30,7 +30,5 @@ export async function readOrBuildChat(
 export function writeChat({ db, transaction }: TransactionContext, { id, ...chat }: Chat, phone?: string): void {
   const phoneMasked = phone ? maskPhone(phone) : chat.phoneMasked;
   transaction.set(db.doc(`chats/${id}`), addTimestamp({ ...chat, phoneMasked }));
-  if (!phone) return;
-  const phoneDocument: PhoneDocument = { agentId: chat.agentId, collection: 'chats', recordId: id, phone };
-  transaction.set(db.doc(getPhonePath('chats', id)), phoneDocument);
+  if (phone) writePhone(db, transaction, { agentId: chat.agentId, collection: 'chats', recordId: id, phone });
 }

@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import type { Agent } from '@/domain/agents/agent';
@@ -8,7 +7,7 @@ import type { retryMessageContract } from '@/domain/chats/contracts';
 import { getRecordPath } from '@/domain/collections';
 
 import type { RecordChange } from '../core/builders';
-import { addTimestamp, readDocument, readRecord, requireOwnRecord } from '../core/records';
+import { addTimestamp, readDocument, readRecord, requireOwnRecord, updateChangedFields } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { PartnerError } from '../partners/client';
 import { putMessage, type OutboundMessage } from '../partners/portalMessages';
@@ -39,10 +38,7 @@ function writeDerivedFields({ db }: Dependencies, ref: DocumentReference): Promi
     if (message.sentAt === undefined) {
       transaction.update(ref, addTimestamp({ sentAt, portalUserRef: chat.portalUserRef }));
     }
-    const lastMessage = getLatestPreview(chat, buildPreview(message));
-    if (!isEqual(lastMessage, chat.lastMessage)) {
-      transaction.update(db.doc(`chats/${chat.id}`), addTimestamp({ lastMessage }));
-    }
+    updateChangedFields(context, 'chats', chat, { lastMessage: getLatestPreview(chat, buildPreview(message)) });
   });
 }
 

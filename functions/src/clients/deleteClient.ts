@@ -1,5 +1,3 @@
-import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
-
 import type { Agent } from '@/domain/agents/agent';
 import type { CallableInput } from '@/domain/callable';
 import type { Client } from '@/domain/clients/client';
@@ -9,20 +7,10 @@ import { AppError } from '@/domain/errors';
 
 import { deleteClientChats } from '../chats/deleteClientChats';
 import { getPhonePath } from '../contacts/phones';
-import { buildQuery, readPages } from '../core/queries';
+import { writeQueryResults } from '../core/batches';
+import { buildQuery } from '../core/queries';
 import { addTimestamp, buildTombstone, decodeSnapshot } from '../core/records';
 import type { Dependencies } from '../dependencies';
-
-async function rewriteDocuments(
-  query: Query,
-  addWrite: (batch: WriteBatch, ref: DocumentReference) => void,
-): Promise<void> {
-  for await (const page of readPages(query)) {
-    const batch = query.firestore.batch();
-    for (const { ref } of page) addWrite(batch, ref);
-    await batch.commit();
-  }
-}
 
 /** A repeated call finishes an interrupted one. */
 export async function deleteClient(
@@ -48,9 +36,9 @@ export async function deleteClient(
 
   const values = [agent.id, clientId];
   for (const definition of [QUERIES.followUpsOfClient, QUERIES.viewingsOfClient]) {
-    await rewriteDocuments(buildQuery(db, definition, values), (batch, ref) => batch.set(ref, tombstone));
+    await writeQueryResults(buildQuery(db, definition, values), (batch, ref) => batch.set(ref, tombstone));
   }
-  await rewriteDocuments(buildQuery(db, QUERIES.dealsOfClient, values), (batch, ref) =>
+  await writeQueryResults(buildQuery(db, QUERIES.dealsOfClient, values), (batch, ref) =>
     batch.update(ref, addTimestamp({ clientId: null })),
   );
 }

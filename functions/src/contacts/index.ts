@@ -1,7 +1,7 @@
 import { findClientByPhoneContract, setContactPhoneContract } from '@/domain/contacts/contracts';
 
 import type { CloudFunctions, FunctionBuilders } from '../core/builders';
-import { assertAssignedPhone, findClientIdByPhone } from './phones';
+import { assertAssignedPhone, findClientByPhone } from './phones';
 import { setContactPhone } from './setContactPhone';
 
 export function createContactFunctions({ buildCallable }: FunctionBuilders): CloudFunctions {
@@ -9,7 +9,7 @@ export function createContactFunctions({ buildCallable }: FunctionBuilders): Clo
     setContactPhone: buildCallable(setContactPhoneContract, setContactPhone),
     findClientByPhone: buildCallable(findClientByPhoneContract, async ({ db }, { phone }, agent) => {
       assertAssignedPhone(phone);
-      return { clientId: (await findClientIdByPhone({ db }, agent.id, phone)) ?? null };
+      return { clientId: (await findClientByPhone({ db }, agent.id, phone))?.id ?? null };
     }),
   };
 }

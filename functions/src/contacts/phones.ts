@@ -1,11 +1,13 @@
+import type { Firestore } from 'firebase-admin/firestore';
 import { isValidPhoneNumber } from 'libphonenumber-js/max';
 
+import type { Client } from '@/domain/clients/client';
 import { QUERIES } from '@/domain/contacts/queries';
 import { AppError } from '@/domain/errors';
 import { maskPhone } from '@/domain/phone';
 
 import { queryDocuments } from '../core/queries';
-import { readDocument, type ReadContext } from '../core/records';
+import { readDocument, readRecord, type ReadContext, type Writer } from '../core/records';
 
 /** A raw number, in the server-only `phones` collection. `collection` and `recordId` name whose number it is. */
 export interface PhoneDocument {
@@ -27,14 +29,18 @@ export async function readPhone(
   return (await readDocument<PhoneDocument>(context, getPhonePath(collection, recordId)))?.phone;
 }
 
-export async function findClientIdByPhone(
+export function writePhone(db: Firestore, writer: Writer, document: PhoneDocument): void {
+  writer.set(db.doc(getPhonePath(document.collection, document.recordId)), document, { merge: false });
+}
+
+export async function findClientByPhone(
   context: ReadContext,
   agentId: string,
   normalizedPhone: string,
-): Promise<string | undefined> {
+): Promise<Client | undefined> {
   const values = [agentId, 'clients', normalizedPhone];
   const [contact] = await queryDocuments<PhoneDocument>(context, QUERIES.contactsByPhone, values, 1);
-  return contact?.recordId;
+  return contact && readRecord(context, 'clients', contact.recordId);
 }
 
 export function isAssignedPhone(normalizedPhone: string): boolean {

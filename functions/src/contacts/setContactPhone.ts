@@ -6,7 +6,7 @@ import { maskPhone } from '@/domain/phone';
 
 import { addTimestamp, requireOwnRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
-import { assertAssignedPhone, findClientIdByPhone, getPhonePath, type PhoneDocument } from './phones';
+import { assertAssignedPhone, findClientByPhone, getPhonePath, writePhone } from './phones';
 
 export async function setContactPhone(
   { db }: Dependencies,
@@ -21,14 +21,13 @@ export async function setContactPhone(
       throw new AppError('listingRemoved', `listing (${recordId}) is removed`);
     }
     if (phone && collection === 'clients') {
-      const clientId = await findClientIdByPhone({ db, transaction }, agent.id, phone);
+      const clientId = (await findClientByPhone({ db, transaction }, agent.id, phone))?.id;
       if (clientId && clientId !== recordId) {
         throw new AppError('duplicatePhone', `phone (${phoneMasked}) belongs to client ${clientId}`, { clientId });
       }
     }
-    const phoneRef = db.doc(getPhonePath(collection, recordId));
-    if (phone) transaction.set(phoneRef, { agentId: agent.id, collection, recordId, phone } satisfies PhoneDocument);
-    else transaction.delete(phoneRef);
+    if (phone) writePhone(db, transaction, { agentId: agent.id, collection, recordId, phone });
+    else transaction.delete(db.doc(getPhonePath(collection, recordId)));
     const changes = addTimestamp({ [MASKED_PHONE_FIELDS[collection]]: phoneMasked });
     transaction.update(db.doc(`${collection}/${recordId}`), changes);
   });

@@ -1,4 +1,12 @@
-import { FieldValue, type DocumentSnapshot, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import isEqual from 'fast-deep-equal';
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type SetOptions,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import type { CollectionName, RecordTypes } from '@/domain/collections';
 import { AppError } from '@/domain/errors';
@@ -11,6 +19,12 @@ export interface ReadContext {
 }
 
 export type TransactionContext = Required<ReadContext>;
+type RecordChanges<Collection extends CollectionName> = Partial<RecordTypes[Collection]>;
+
+/** A transaction or a write batch. */
+export interface Writer {
+  set(ref: DocumentReference, fields: object, options: SetOptions): unknown;
+}
 
 /** Returns undefined for a missing document and for a tombstone. */
 export function decodeSnapshot<Item>(snapshot: DocumentSnapshot): Item | undefined {
@@ -58,4 +72,34 @@ export function buildDocument<Collection extends CollectionName>(
 /** Write it with `set`, so that it replaces the content. */
 export function buildTombstone(agentId: string): FieldValues {
   return addTimestamp({ agentId, isDeleted: true });
+}
+
+/** Writes the fields of `changes` that differ from `record`, and nothing when there are none. */
+export function updateChangedFields<Collection extends CollectionName>(
+  { db, transaction }: TransactionContext,
+  collection: Collection,
+  record: RecordTypes[Collection],
+  changes: RecordChanges<Collection>,
+): void {
+  const storedValues = new Map(Object.entries(record));
+  const changedFields = Object.entries(changes).filter(([field, value]) => !isEqual(value, storedValues.get(field)));
+  if (changedFields.length === 0) return;
+  transaction.update(db.doc(`${collection}/${record.id}`), addTimestamp(Object.fromEntries(changedFields)));
+}
+
+/** Applies `getChanges` to the current record in a transaction. A missing or deleted record is skipped. */
+export function modifyRecord<Collection extends CollectionName>(
+  db: Firestore,
+  collection: Collection,
+  recordId: string,
+  getChanges: (
+    record: RecordTypes[Collection],
+    context: TransactionContext,
+  ) => RecordChanges<Collection> | Promise<RecordChanges<Collection>>,
+): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const context = { db, transaction };
+    const record = await readRecord(context, collection, recordId);
+    if (record) updateChangedFields(context, collection, record, await getChanges(record, context));
+  });
 }

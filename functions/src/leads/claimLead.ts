@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { Agent } from '@/domain/agents/agent';
 import type { CallableInput } from '@/domain/callable';
 import { EMPTY_CLIENT_CONTENT } from '@/domain/clients/client';
-import { QUERIES } from '@/domain/clients/queries';
 import { AppError } from '@/domain/errors';
 import type { claimLeadContract } from '@/domain/leads/contracts';
 import { toNeeds } from '@/domain/leads/intent';
@@ -11,8 +10,8 @@ import { getLeadStatus, type Lead } from '@/domain/leads/lead';
 import { buildClientName, mergeNeeds } from '@/domain/leads/prospectClient';
 import { maskPhone } from '@/domain/phone';
 
-import { findClientIdByPhone, getPhonePath, type PhoneDocument } from '../contacts/phones';
-import { queryRecords } from '../core/queries';
+import { findChatClient } from '../chats/chatRecords';
+import { findClientByPhone, writePhone } from '../contacts/phones';
 import {
   addTimestamp,
   buildDocument,
@@ -38,9 +37,8 @@ async function upsertClient(
   { lead, claim, agent, nowMs }: { lead: Lead; claim: LeadClaim; agent: Agent; nowMs: number },
 ): Promise<string> {
   const { db, transaction } = context;
-  const [portalClient] = await queryRecords(context, QUERIES.clientsByPortalUser, [agent.id, lead.portalUserRef], 1);
-  const phoneOwnerId = claim.phone ? await findClientIdByPhone(context, agent.id, claim.phone) : undefined;
-  const client = portalClient ?? (phoneOwnerId ? await readRecord(context, 'clients', phoneOwnerId) : undefined);
+  const phoneOwner = claim.phone ? await findClientByPhone(context, agent.id, claim.phone) : undefined;
+  const client = (await findChatClient(context, lead)) ?? phoneOwner;
 
   const clientId = client?.id ?? randomUUID();
   const clientRef = db.doc(`clients/${clientId}`);
@@ -49,9 +47,8 @@ async function upsertClient(
     portalUserRef: client?.portalUserRef ?? lead.portalUserRef,
     phoneMasked: client?.phoneMasked ?? null,
   };
-  if (claim.phone && !phoneOwnerId && !contact.phoneMasked) {
-    const phone: PhoneDocument = { agentId: agent.id, collection: 'clients', recordId: clientId, phone: claim.phone };
-    transaction.set(db.doc(getPhonePath('clients', clientId)), phone);
+  if (claim.phone && !phoneOwner && !contact.phoneMasked) {
+    writePhone(db, transaction, { agentId: agent.id, collection: 'clients', recordId: clientId, phone: claim.phone });
     contact.phoneMasked = maskPhone(claim.phone);
   }
 

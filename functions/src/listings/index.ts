@@ -3,7 +3,7 @@ import { viewReportSchema } from '@/domain/listings/views';
 
 import type { CloudFunctions, FunctionBuilders } from '../core/builders';
 import { requireOwnRecord } from '../core/records';
-import { PORTAL_RETRY_SCHEDULE, retryFailedSyncs, syncToPortal } from '../portal/portalSync';
+import { syncToPortal } from '../portal/portalSync';
 import { listingPortalTarget } from './listingPortalTarget';
 import { processListing } from './processListing';
 import { recordViews } from './recordViews';
@@ -11,7 +11,6 @@ import { setListingStatus } from './setListingStatus';
 
 export function createListingFunctions({
   buildCallable,
-  buildJob,
   buildTrigger,
   buildWebhook,
 }: FunctionBuilders): CloudFunctions {
@@ -24,8 +23,5 @@ export function createListingFunctions({
       await syncToPortal(dependencies, listingPortalTarget, ref, { isRetry: true });
     }),
     portalViewsWebhook: buildWebhook('portal', viewReportSchema, recordViews),
-    retryFailedListings: buildJob(PORTAL_RETRY_SCHEDULE, (dependencies) =>
-      retryFailedSyncs(dependencies, listingPortalTarget),
-    ),
   };
 }

@@ -5,9 +5,10 @@ import type { setListingStatusContract } from '@/domain/listings/contracts';
 import { buildEmptyListingContent, type Listing, type ListingStatus } from '@/domain/listings/listing';
 import { listPublishingIssues } from '@/domain/listings/publishing';
 import { canChangeListingStatus } from '@/domain/listings/status';
+import { getTourId } from '@/domain/studio/vrTour';
 
 import { getPhonePath } from '../contacts/phones';
-import { addTimestamp, requireOwnRecord, type TransactionContext } from '../core/records';
+import { addTimestamp, buildTombstone, readRecord, requireOwnRecord, type TransactionContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { stopListingPromotion } from '../promotions/listingPromotion';
 
@@ -28,7 +29,7 @@ function assertStatusChange(listing: Listing, status: ListingStatus): void {
   if (issue) throw new AppError(issue.code, `${message}: ${issue.field} is invalid`);
 }
 
-/** Changes the status and stops the promotion in one commit. It reads, then writes: call it after all other reads. */
+/** Changes the listing, its promotion and its tour together. It reads, then writes: call it after all other reads. */
 export async function changeListingStatus(
   context: TransactionContext,
   listing: Listing,
@@ -36,12 +37,14 @@ export async function changeListingStatus(
 ): Promise<void> {
   if (listing.status === status) return;
   assertStatusChange(listing, status);
+  const tour = status === 'removed' && (await readRecord(context, 'vrTours', getTourId(listing.id)));
   await stopListingPromotion(context, listing.id, status);
 
   const { db, transaction } = context;
   const content = status === 'removed' ? buildRemovedContent(listing) : {};
   transaction.update(db.doc(`listings/${listing.id}`), addTimestamp({ ...content, status }));
   if (status === 'removed') transaction.delete(db.doc(getPhonePath('listings', listing.id)));
+  if (tour) transaction.set(db.doc(`vrTours/${tour.id}`), buildTombstone(tour.agentId));
 }
 
 export function setListingStatus(

@@ -9,7 +9,6 @@ import { scheduleMediaChecks } from './unusedMedia';
  * once. Any other file can return, through a later write or a conflict resolved in favour of an older edit.
  */
 export async function releaseListingMedia(dependencies: Dependencies, before: Listing, after: Listing): Promise<void> {
-  if (before.isDeleted || after.isDeleted) return;
   const keptUrls = listMediaUrls(after);
   const droppedUrls = listMediaUrls(before).filter((url) => !keptUrls.includes(url));
   if (after.status === 'removed') {

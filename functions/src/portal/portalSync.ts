@@ -6,8 +6,9 @@ import type { PartnerFailure, PortalSync } from '@/domain/portal/portalSync';
 import { QUERIES } from '@/domain/portal/queries';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
+import { processQueryResults } from '../core/batches';
 import { hashId } from '../core/hash';
-import { buildQuery, readPages } from '../core/queries';
+import { buildQuery } from '../core/queries';
 import { addTimestamp, decodeSnapshot, readDocument } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { PartnerError, type PartnerClient } from '../partners/client';
@@ -93,14 +94,10 @@ export async function syncToPortal<Collection extends SyncedCollection, Payload,
   });
 }
 
-export async function retryFailedSyncs<Collection extends SyncedCollection, Payload, Reply>(
+export function retryFailedSyncs<Collection extends SyncedCollection, Payload, Reply>(
   dependencies: Dependencies,
   target: PortalTarget<Collection, Payload, Reply>,
 ): Promise<void> {
   const dueQuery = buildQuery(dependencies.db, QUERIES[target.collection], [dependencies.getNowMs()]);
-  for await (const page of readPages(dueQuery)) {
-    await Promise.all(page.map(({ ref }) => syncToPortal(dependencies, target, ref, { isRetry: true })));
-  }
+  return processQueryResults(dueQuery, (_record, ref) => syncToPortal(dependencies, target, ref, { isRetry: true }));
 }
-
-export const PORTAL_RETRY_SCHEDULE = '*/5 * * * *';

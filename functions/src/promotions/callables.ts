@@ -19,14 +19,14 @@ import {
 import type { Promotion } from '@/domain/promotions/promotion';
 import { getShanghaiDay } from '@/domain/time';
 
-import { buildDocument, requireOwnRecord } from '../core/records';
+import { buildDocument, modifyRecord, requireOwnRecord, updateChangedFields } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { listingPortalTarget } from '../listings/listingPortalTarget';
 import { fetchBidThreshold } from '../partners/portalPromotions';
 import { syncToPortal } from '../portal/portalSync';
 import { readOpenPromotion, refreshPlacement } from './listingPromotion';
 import { promotionPortalTarget } from './promotionPortalTarget';
-import { modifyPromotion, readActivationState, readLeadCount, writePromotionChanges } from './promotionRecords';
+import { readActivationState, readLeadCount } from './promotionRecords';
 
 type StatusResult = Pick<Promotion, 'status'>;
 
@@ -63,7 +63,7 @@ export async function startPromotion(
       if (previousPromotion.status !== 'ended') {
         throw new AppError('alreadyPromoted', `listing (${listingId}) already has open promotion ${openPromotion.id}`);
       }
-      writePromotionChanges(context, openPromotion, previousPromotion);
+      updateChangedFields(context, 'promotions', openPromotion, previousPromotion);
     }
     const promotion = createPromotion(terms, { ...state, leadCount }, getNowMs());
     transaction.create(promotionRef, buildDocument<'promotions'>(agent.id, promotion));
@@ -77,7 +77,7 @@ export async function updatePromotion(
   agent: Agent,
 ): Promise<StatusResult> {
   const { listingId } = await requireOwnRecord(dependencies, 'promotions', promotionId, agent.id);
-  await modifyPromotion(dependencies.db, promotionId, async (promotion, context) => {
+  await modifyRecord(dependencies.db, 'promotions', promotionId, async (promotion, context) => {
     const state = await readActivationState(context, listingId, agent.id);
     const today = getShanghaiDay(dependencies.getNowMs());
     return changeTerms(rollOverPromotion(promotion, today), terms, state, today);
@@ -91,7 +91,7 @@ export async function setPromotionStatus(
   agent: Agent,
 ): Promise<StatusResult> {
   const { listingId } = await requireOwnRecord(dependencies, 'promotions', promotionId, agent.id);
-  await modifyPromotion(dependencies.db, promotionId, async (storedPromotion, context) => {
+  await modifyRecord(dependencies.db, 'promotions', promotionId, async (storedPromotion, context) => {
     const promotion = rollOverPromotion(storedPromotion, getShanghaiDay(dependencies.getNowMs()));
     if (status === 'paused') return pausePromotion(promotion, 'agent');
     if (status === 'ended') return endPromotion(promotion, 'agent');

@@ -10,10 +10,9 @@ import type { ClickCharge, Wallet } from '@/domain/wallet/wallet';
 
 import { hashId } from '../core/hash';
 import { queryRecords } from '../core/queries';
-import { addTimestamp, decodeSnapshot, type TransactionContext } from '../core/records';
+import { addTimestamp, decodeSnapshot, updateChangedFields, type TransactionContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { incrementStats } from '../statistics/incrementStats';
-import { writePromotionChanges } from './promotionRecords';
 
 /** The `agentId` of clicks on promotions that do not exist. */
 export const UNKNOWN_AGENT_ID = '';
@@ -88,7 +87,7 @@ function writeSettlement(context: TransactionContext, state: StoredState, settle
     transaction.create(getChargeRef(db, portalClickId), { ...charge, updatedAt });
   }
   for (const [index, storedPromotion] of state.promotions.entries()) {
-    writePromotionChanges(context, storedPromotion, settlement.promotions[index] ?? storedPromotion);
+    updateChangedFields(context, 'promotions', storedPromotion, settlement.promotions[index] ?? {});
   }
   if (balanceFen === state.balanceFen) return;
   transaction.update(db.doc(`wallets/${agentId}`), addTimestamp({ balanceFen }));

@@ -7,12 +7,10 @@ import {
 } from '@/domain/promotions/contracts';
 
 import type { CloudFunctions, FunctionBuilders } from '../core/builders';
-import { PORTAL_RETRY_SCHEDULE, retryFailedSyncs } from '../portal/portalSync';
 import { getBidThreshold, setPromotionStatus, startPromotion, updatePromotion } from './callables';
 import { ClickProcessor } from './clickProcessor';
 import { refreshRankBands, rollOverPromotions } from './jobs';
-import { promotionPortalTarget } from './promotionPortalTarget';
-import { processPromotedListing, processPromotion } from './triggers';
+import { processPromotion } from './triggers';
 
 export function createPromotionFunctions(builders: FunctionBuilders): CloudFunctions {
   const { buildCallable, buildJob, buildTrigger, buildWebhook } = builders;
@@ -28,11 +26,7 @@ export function createPromotionFunctions(builders: FunctionBuilders): CloudFunct
       return clickProcessor.processClicks(clicks);
     }),
     processPromotion: buildTrigger('promotions', processPromotion),
-    processPromotedListing: buildTrigger('listings', processPromotedListing),
     rollOverPromotions: buildJob('0 0 * * *', rollOverPromotions),
     refreshRankBands: buildJob('30 * * * *', refreshRankBands),
-    retryFailedPromotions: buildJob(PORTAL_RETRY_SCHEDULE, (dependencies) =>
-      retryFailedSyncs(dependencies, promotionPortalTarget),
-    ),
   };
 }

@@ -4,23 +4,21 @@ import { rollOverPromotion } from '@/domain/promotions/lifecycle';
 import { OPEN_PROMOTION_STATUSES, type Promotion, type PromotionStatus } from '@/domain/promotions/promotion';
 import { QUERIES } from '@/domain/promotions/queries';
 import { getRankBand } from '@/domain/promotions/ranking';
-import { decodeRecord } from '@/domain/record';
 import { getShanghaiDay } from '@/domain/time';
 
-import { buildQuery, readPages } from '../core/queries';
+import { processQueryResults } from '../core/batches';
+import { buildQuery } from '../core/queries';
+import { modifyRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { PartnerError } from '../partners/client';
 import { fetchBidThreshold } from '../partners/portalPromotions';
-import { modifyPromotion } from './promotionRecords';
 
-async function visitPromotions(
+function visitPromotions(
   { db }: Dependencies,
   statuses: readonly PromotionStatus[],
   visitPromotion: (promotion: Promotion) => Promise<void>,
 ): Promise<void> {
-  for await (const page of readPages(buildQuery(db, QUERIES.promotionsByStatus, [statuses]))) {
-    await Promise.all(page.map((document) => visitPromotion(decodeRecord(document.id, document.data()))));
-  }
+  return processQueryResults(buildQuery(db, QUERIES.promotionsByStatus, [statuses]), visitPromotion);
 }
 
 /** Resets the daily spend, reactivates exhausted promotions and ends expired ones. */
@@ -28,7 +26,7 @@ export function rollOverPromotions(dependencies: Dependencies): Promise<void> {
   const today = getShanghaiDay(dependencies.getNowMs());
   return visitPromotions(dependencies, OPEN_PROMOTION_STATUSES, async (promotion) => {
     if (rollOverPromotion(promotion, today) === promotion) return;
-    await modifyPromotion(dependencies.db, promotion.id, (current) => rollOverPromotion(current, today));
+    await modifyRecord(dependencies.db, 'promotions', promotion.id, (current) => rollOverPromotion(current, today));
   });
 }
 
@@ -38,8 +36,7 @@ export function refreshRankBands(dependencies: Dependencies): Promise<void> {
     try {
       const threshold = await fetchBidThreshold(dependencies.partners.portal, listingId, placement);
       if (getRankBand(bidPerClickFen, threshold) === rankBand) return;
-      await modifyPromotion(dependencies.db, id, (current) => ({
-        ...current,
+      await modifyRecord(dependencies.db, 'promotions', id, (current) => ({
         rankBand: getRankBand(current.bidPerClickFen, threshold),
       }));
     } catch (error) {

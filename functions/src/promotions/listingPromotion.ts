@@ -6,8 +6,13 @@ import { OPEN_PROMOTION_STATUSES, type Promotion } from '@/domain/promotions/pro
 import { QUERIES } from '@/domain/promotions/queries';
 
 import { queryRecords } from '../core/queries';
-import { addTimestamp, readRecord, type ReadContext, type TransactionContext } from '../core/records';
-import { writePromotionChanges } from './promotionRecords';
+import {
+  addTimestamp,
+  readRecord,
+  updateChangedFields,
+  type ReadContext,
+  type TransactionContext,
+} from '../core/records';
 
 const CHANGES_BY_LISTING_STATUS: Partial<Record<ListingStatus, Partial<Promotion>>> = {
   paused: { status: 'paused', pauseReason: 'listingPaused' },
@@ -38,6 +43,6 @@ export function refreshPlacement(db: Firestore, listingId: string): Promise<void
     const context = { db, transaction };
     const promotion = await readOpenPromotion(context, listingId);
     const listing = promotion && (await readRecord(context, 'listings', listingId));
-    if (listing) writePromotionChanges(context, promotion, { ...promotion, placement: buildPlacement(listing) });
+    if (listing) updateChangedFields(context, 'promotions', promotion, { placement: buildPlacement(listing) });
   });
 }

@@ -8,7 +8,8 @@ import {
   type RowStatus,
 } from '@/domain/spreadsheets/contracts';
 
-import { getPhonePath, type PhoneDocument } from '../contacts/phones';
+import { writePhone } from '../contacts/phones';
+import { splitIntoChunks } from '../core/batches';
 import { buildDocument } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { analyseFile } from './previewImport';
@@ -36,19 +37,13 @@ export async function importRecords(
   const collection = request.recordType;
   const { preview, phonesByRowNumber } = await analyseFile(dependencies, request, agent);
 
-  for (let startIndex = 0; startIndex < preview.rows.length; startIndex += ROWS_PER_BATCH) {
+  for (const rows of splitIntoChunks(preview.rows, ROWS_PER_BATCH)) {
     const batch = db.batch();
-    for (const { rowNumber, recordId, record } of preview.rows.slice(startIndex, startIndex + ROWS_PER_BATCH)) {
+    for (const { rowNumber, recordId, record } of rows) {
       if (!recordId || !record) continue;
       batch.set(db.doc(`${collection}/${recordId}`), buildImportedDocument(agent.id, record, getNowMs()));
       const phone = phonesByRowNumber.get(rowNumber);
-      if (phone)
-        batch.set(db.doc(getPhonePath(collection, recordId)), {
-          agentId: agent.id,
-          collection,
-          recordId,
-          phone,
-        } satisfies PhoneDocument);
+      if (phone) writePhone(db, batch, { agentId: agent.id, collection, recordId, phone });
     }
     await batch.commit();
   }

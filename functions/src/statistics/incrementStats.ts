@@ -1,15 +1,10 @@
-import { FieldValue, type DocumentReference, type Firestore, type SetOptions } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import type { FieldValues } from '@/domain/record';
 import { getDailyStatsId, sumCounters, type Counters } from '@/domain/statistics/counters';
 import type { Day } from '@/domain/time';
 
-import { addTimestamp } from '../core/records';
-
-/** A transaction or a write batch. */
-interface Writer {
-  set(ref: DocumentReference, fields: FieldValues, options: SetOptions): unknown;
-}
+import { addTimestamp, type Writer } from '../core/records';
 
 interface StatsIncrement {
   agentId: string;

@@ -5,11 +5,11 @@ import { addMonths, getShanghaiMonth } from '@/domain/statistics/months';
 import { QUERIES } from '@/domain/statistics/queries';
 import { HOUR_MS } from '@/domain/time';
 
+import { processPages } from '../core/batches';
 import { buildQuery } from '../core/queries';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
 import type { Dependencies } from '../dependencies';
 import { fetchMarketStats } from '../partners/portalMarket';
-import { processPages } from './processPages';
 
 const MARKET_REQUESTS: RateLimit = { name: 'marketRequests', maxAttempts: 5, windowMs: HOUR_MS };
 /** Keeps the longest chart full until the portal has published last month. */

@@ -8,13 +8,13 @@ import { getFirstMonitoredDay, listAlertConditions, SPENDING_STATUSES } from '@/
 import { QUERIES } from '@/domain/statistics/queries';
 import { getShanghaiDay, type Day } from '@/domain/time';
 
+import { processQueryResults } from '../core/batches';
 import { hashId } from '../core/hash';
-import { queryDocuments, queryRecords, readPages } from '../core/queries';
-import { addTimestamp, buildDocument, buildTombstone, decodeSnapshot, readDocument } from '../core/records';
+import { queryDocuments, queryRecords } from '../core/queries';
+import { addTimestamp, buildDocument, buildTombstone, readDocument } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { notifyAgent } from '../push/notifyAgent';
 import { buildAlertDigest } from './alertDigest';
-import { processPages } from './processPages';
 
 const AGENT_PAGE_SIZE = 25;
 
@@ -83,11 +83,12 @@ function storeAlerts(
 
 export function raiseAlerts(dependencies: Dependencies): Promise<void> {
   const readMarket = createMarketReader(dependencies);
-  return processPages(readPages(dependencies.db.collection('agents'), AGENT_PAGE_SIZE), async (snapshot) => {
-    const agent = decodeSnapshot<Agent>(snapshot);
-    if (!agent) return;
+
+  async function raiseAgentAlerts(agent: Agent): Promise<void> {
     const conditions = await readConditions(dependencies, agent, readMarket);
     const newConditions = await storeAlerts(dependencies, agent.id, conditions);
     if (newConditions.length > 0) await notifyAgent(dependencies, agent.id, buildAlertDigest(newConditions));
-  });
+  }
+
+  return processQueryResults(dependencies.db.collection('agents'), raiseAgentAlerts, AGENT_PAGE_SIZE);
 }

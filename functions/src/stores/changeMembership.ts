@@ -6,7 +6,7 @@ import type { joinStoreContract, openStoreContract } from '@/domain/stores/contr
 
 import { queryRecords } from '../core/queries';
 import { consumeRateLimit } from '../core/rateLimit';
-import { addTimestamp, readRecord, type TransactionContext } from '../core/records';
+import { addTimestamp, readRecord, type ReadContext, type TransactionContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { deleteInvitations, listInvitations } from './invitations';
 import { requireManagedStoreId, runAgentTransaction } from './manager';
@@ -50,13 +50,18 @@ export function openStore(
   });
 }
 
+export async function assertStoreHandedOver(context: ReadContext, { role, storeId }: Agent): Promise<void> {
+  const members = role === 'manager' ? await queryRecords(context, QUERIES.storeMembers, [storeId], 2) : [];
+  if (members.length > 1) throw new AppError('storeNeedsManager', `store (${storeId}) has other members`);
+}
+
 /** A manager may leave only as the last member, which deletes the store. */
 export function leaveStore(dependencies: Dependencies, caller: Pick<Agent, 'id'>): Promise<void> {
-  return runAgentTransaction(dependencies, caller, async (context, { id, role, storeId }) => {
+  return runAgentTransaction(dependencies, caller, async (context, agent) => {
+    const { id, role, storeId } = agent;
     if (!storeId) return;
+    await assertStoreHandedOver(context, agent);
     if (role === 'manager') {
-      const members = await queryRecords(context, QUERIES.storeMembers, [storeId], 2);
-      if (members.length > 1) throw new AppError('storeNeedsManager', `store (${storeId}) has other members`);
       deleteInvitations(context, await listInvitations(context, storeId));
       context.transaction.delete(context.db.doc(`stores/${storeId}`));
     }

@@ -8,7 +8,7 @@ import {
 import { audienceReportSchema } from '@/domain/studio/liveAudience';
 
 import type { CloudFunctions, FunctionBuilders } from '../core/builders';
-import { PORTAL_RETRY_SCHEDULE, retryFailedSyncs, syncToPortal } from '../portal/portalSync';
+import { syncToPortal } from '../portal/portalSync';
 import {
   createLiveIngest,
   endLiveSession,
@@ -16,9 +16,9 @@ import {
   recordAudience,
   recordLiveHeartbeat,
 } from './liveSessions';
-import { livePortalTarget, tourPortalTarget } from './portalTargets';
+import { livePortalTarget } from './portalTargets';
 import { processTour } from './processTour';
-import { removeListingTour, retryTour, saveTour } from './tours';
+import { retryTour, saveTour } from './tours';
 
 export function createStudioFunctions(builders: FunctionBuilders): CloudFunctions {
   const { buildCallable, buildJob, buildTrigger, buildWebhook } = builders;
@@ -26,7 +26,6 @@ export function createStudioFunctions(builders: FunctionBuilders): CloudFunction
     saveTour: buildCallable(saveTourContract, saveTour),
     retryTour: buildCallable(retryTourContract, retryTour),
     processTour: buildTrigger('vrTours', processTour),
-    removeListingTour: buildTrigger('listings', removeListingTour),
     createLiveIngest: buildCallable(createLiveIngestContract, createLiveIngest),
     recordLiveHeartbeat: buildCallable(recordLiveHeartbeatContract, recordLiveHeartbeat),
     endLiveSession: buildCallable(endLiveSessionContract, endLiveSession),
@@ -35,9 +34,5 @@ export function createStudioFunctions(builders: FunctionBuilders): CloudFunction
     syncLiveSession: buildTrigger('liveSessions', (dependencies, { ref }) =>
       syncToPortal(dependencies, livePortalTarget, ref),
     ),
-    retryFailedStudioSyncs: buildJob(PORTAL_RETRY_SCHEDULE, async (dependencies) => {
-      await retryFailedSyncs(dependencies, livePortalTarget);
-      await retryFailedSyncs(dependencies, tourPortalTarget);
-    }),
   };
 }

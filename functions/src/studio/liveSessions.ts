@@ -10,18 +10,18 @@ import {
 } from '@/domain/studio/liveSession';
 import { QUERIES } from '@/domain/studio/queries';
 
-import { buildQuery, queryRecords, readPages } from '../core/queries';
-import { addTimestamp, readRecord, requireOwnRecord, type ReadContext, type TransactionContext } from '../core/records';
+import { processQueryResults } from '../core/batches';
+import { buildQuery, queryRecords } from '../core/queries';
+import {
+  addTimestamp,
+  modifyRecord,
+  readRecord,
+  requireOwnRecord,
+  updateChangedFields,
+  type ReadContext,
+} from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { requestIngest } from '../partners/portalStudio';
-
-function updateSession(
-  { db, transaction }: TransactionContext,
-  sessionId: string,
-  changes: Partial<LiveSession>,
-): void {
-  transaction.update(db.doc(`liveSessions/${sessionId}`), addTimestamp(changes));
-}
 
 async function requireOpenSession(context: ReadContext, sessionId: string, agent: Agent): Promise<LiveSession> {
   const session = await requireOwnRecord(context, 'liveSessions', sessionId, agent.id);
@@ -68,7 +68,8 @@ export function recordLiveHeartbeat(
     const session = await requireOpenSession(context, sessionId, agent);
     if (!session.channel) throw new AppError('notAllowed', `session (${sessionId}) has no ingest`);
     if (session.status === 'scheduled') await assertCanStart(context, session, nowMs);
-    updateSession(context, sessionId, { status: 'live', startedAt: session.startedAt ?? nowMs, heartbeatAt: nowMs });
+    const { startedAt = nowMs } = session;
+    updateChangedFields(context, 'liveSessions', session, { status: 'live', startedAt, heartbeatAt: nowMs });
   });
 }
 
@@ -80,30 +81,25 @@ export function endLiveSession(
 ): Promise<void> {
   return db.runTransaction(async (transaction) => {
     const session = await requireOwnRecord({ db, transaction }, 'liveSessions', sessionId, agent.id);
-    if (session.status !== 'ended') updateSession({ db, transaction }, sessionId, getEndChanges(session, getNowMs()));
+    if (session.status === 'ended') return;
+    updateChangedFields({ db, transaction }, 'liveSessions', session, getEndChanges(session, getNowMs()));
   });
 }
 
-export async function expireLiveSessions({ db, getNowMs }: Dependencies): Promise<void> {
+export function expireLiveSessions({ db, getNowMs }: Dependencies): Promise<void> {
   const nowMs = getNowMs();
-
-  function expireSession(sessionId: string): Promise<void> {
-    return db.runTransaction(async (transaction) => {
-      const session = await readRecord({ db, transaction }, 'liveSessions', sessionId);
-      // A heartbeat can arrive between the query and this transaction.
-      if (!session || !hasHeartbeatExpired(session, nowMs)) return;
-      updateSession({ db, transaction }, sessionId, getEndChanges(session, nowMs));
-    });
-  }
-
   const expiredQuery = buildQuery(db, QUERIES.sessionsByHeartbeat, ['live', nowMs - HEARTBEAT_TIMEOUT_MS]);
-  for await (const page of readPages(expiredQuery)) await Promise.all(page.map(({ id }) => expireSession(id)));
+  return processQueryResults<LiveSession>(expiredQuery, ({ id }) =>
+    // A heartbeat can arrive between the query and this transaction.
+    modifyRecord(db, 'liveSessions', id, (session) =>
+      hasHeartbeatExpired(session, nowMs) ? getEndChanges(session, nowMs) : {},
+    ),
+  );
 }
 
 /** Ignores a report for a session that is unknown or never had an ingest, because a redelivery cannot help. */
 export function recordAudience({ db }: Dependencies, report: AudienceReport): Promise<void> {
-  return db.runTransaction(async (transaction) => {
-    const session = await readRecord({ db, transaction }, 'liveSessions', report.sessionId);
-    if (session?.channel) updateSession({ db, transaction }, session.id, getAudienceChanges(session, report));
-  });
+  return modifyRecord(db, 'liveSessions', report.sessionId, (session) =>
+    session.channel ? getAudienceChanges(session, report) : {},
+  );
 }

@@ -5,15 +5,7 @@ import { isListingClosed, type Listing } from '@/domain/listings/listing';
 import type { retryTourContract, saveTourContract } from '@/domain/studio/contracts';
 import { buildSavedTour, getTourId, type VrTour } from '@/domain/studio/vrTour';
 
-import type { RecordChange } from '../core/builders';
-import {
-  addTimestamp,
-  buildDocument,
-  buildTombstone,
-  readRecord,
-  requireOwnRecord,
-  type TransactionContext,
-} from '../core/records';
+import { addTimestamp, buildDocument, readRecord, requireOwnRecord, type TransactionContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
 
 /** Keeps `vrTourId` set exactly while the tour is ready. `tourStatus` is undefined for a deleted tour. */
@@ -59,14 +51,4 @@ export function retryTour(
     if (tour.status !== 'failed') return;
     transaction.update(db.doc(`vrTours/${tourId}`), addTimestamp({ status: 'processing', failure: null }));
   });
-}
-
-/** Deletes the tour of a removed listing. `processTour` then removes its files. */
-export async function removeListingTour(
-  { db }: Dependencies,
-  { after: listing }: Pick<RecordChange<Listing>, 'after'>,
-): Promise<void> {
-  if (listing?.status !== 'removed') return;
-  const tour = await readRecord({ db }, 'vrTours', getTourId(listing.id));
-  if (tour) await db.doc(`vrTours/${tour.id}`).set(buildTombstone(tour.agentId));
 }
