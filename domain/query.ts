@@ -21,8 +21,13 @@ export interface FieldOverride {
   indexes: object[];
 }
 
+/** Turns off the automatic single-field indexes. A composite index on the field is not affected. */
+export function buildIndexExemption(collection: string, fieldPath: string): FieldOverride {
+  return { collectionGroup: collection, fieldPath, indexes: [] };
+}
+
 export function buildTtlPolicy(collection: string): FieldOverride {
-  return { collectionGroup: collection, fieldPath: 'deleteAt', ttl: true, indexes: [] };
+  return { ...buildIndexExemption(collection, 'deleteAt'), ttl: true };
 }
 
 export function buildMirrorQuery<Collection extends MirroredCollection>(

@@ -217,10 +217,24 @@ describe('clients', () => {
 
     await deleteClientChats(dependencies, client);
 
-    expect(await listRecords('messages', agent.id)).toEqual([]);
+    expect(await listRecords('messages', agent.id)).toEqual([
+      { id: expect.any(String), agentId: agent.id, isDeleted: true },
+    ]);
     expect(await listRecords('chats', agent.id)).toMatchObject([{ isDeleted: true }]);
     expect(await listRecords('calls', agent.id)).toMatchObject([{ isDeleted: true }]);
     expect(await readPhone(dependencies, 'chats', chatId)).toBeUndefined();
+  });
+
+  test("finishes an interrupted deletion of a caller's chat", async () => {
+    const { receiveText, seedRecord, db, dependencies, agent, client, newBuyerChatId } = await setUpChat();
+    await receiveText('13600005508', NEW_BUYER);
+    const target = { collection: 'chats', recordId: newBuyerChatId };
+    await seedRecord('calls', buildCall({ agentId: agent.id, clientId: client.id, target }));
+    await db.doc(`chats/${newBuyerChatId}`).set({ agentId: agent.id, isDeleted: true });
+
+    await deleteClientChats(dependencies, client);
+
+    expect(await readPhone(dependencies, 'chats', newBuyerChatId)).toBeUndefined();
   });
 
   test('starts a new chat when a deleted client writes again', async () => {

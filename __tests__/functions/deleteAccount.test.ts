@@ -6,6 +6,7 @@ import { processListing } from '@/functions/src/listings/processListing';
 
 import { createIsolatedBackend } from '../support/backend';
 import { generatePhone } from '../support/builders';
+import { bindFunctions } from '../support/cloudFunctions';
 import { seedFullAccount } from '../support/fullAccount';
 import { listPartnerRequests, listUploadedFiles, readSignInCode, setFault } from '../support/sandbox';
 import { seedStore } from '../support/storeBuilders';
@@ -31,11 +32,7 @@ async function setUpAccount(overrides = {}) {
     await deleteAccount(dependencies, { code: await readSignInCode(phone) }, agent);
   }
 
-  async function listDocuments() {
-    const queries = [...(await db.listCollections()), db.collectionGroup('followUps'), db.collectionGroup('messages')];
-    return (await Promise.all(queries.map((query) => query.get()))).flatMap(({ docs }) => docs);
-  }
-
+  const { listDocuments } = bindFunctions(dependencies);
   return { ...backend, agent, phone, records, confirmDeletion, listDocuments };
 }
 
@@ -48,6 +45,7 @@ describe('after an interruption and the resuming job', () => {
     jest.spyOn(account.db, 'listCollections').mockRejectedValueOnce(new Error('interrupted'));
     await account.confirmDeletion();
     expect(await account.listRecords('clients', account.agent.id)).toHaveLength(1);
+    account.clock.nowMs += 15 * MINUTE_MS;
     await resumeAccountDeletions(account.dependencies);
   });
 
@@ -102,6 +100,26 @@ test('keeps the ended promotion and the Auth user until the portal confirms', as
 
   expect(await readDocument(`promotions/${records.promotions.id}`)).toMatchObject({ status: 'ended' });
   expect(await dependencies.auth.getUser(agent.id)).toBeDefined();
+});
+
+test('erases the account when the portal refuses the withdrawal of a listing', async () => {
+  const { confirmDeletion, records, listRecords, agent } = await setUpAccount();
+  await setFault({ partner: 'portal', mode: 'refusing', match: records.listings.id });
+
+  await confirmDeletion();
+
+  expect(await listRecords('clients', agent.id)).toEqual([]);
+});
+
+test('erases a record that an in-flight handler wrote after the first run', async () => {
+  const { confirmDeletion, records, seedRecord, listRecords, dependencies, clock, agent } = await setUpAccount();
+  await confirmDeletion();
+  await seedRecord('clients', records.clients);
+
+  clock.nowMs += 15 * MINUTE_MS;
+  await resumeAccountDeletions(dependencies);
+
+  expect(await listRecords('clients', agent.id)).toEqual([]);
 });
 
 test('deletes nothing for a wrong code', async () => {

@@ -2,19 +2,13 @@ import { readBackendAddress } from '@/dev/backend/address';
 import { getSandboxSecret } from '@/dev/backend/environment';
 import { getFunctionUrl } from '@/dev/settings';
 import { buildTombstone } from '@/functions/src/core/records';
-import { createFunctions } from '@/functions/src/createFunctions';
 import { buildSignedHeaders } from '@/functions/src/partners/signature';
 import { callFunctionByName } from '@/lib/api/callables';
 
 import { backend } from '../support/backend';
+import { listFunctionNames } from '../support/cloudFunctions';
 import { connectToBackend } from '../support/device';
 import { postWebhook } from '../support/sandbox';
-
-const cloudFunctions = createFunctions(jest.fn());
-
-function listFunctionNames(triggerType) {
-  return Object.keys(cloudFunctions).filter((name) => triggerType in cloudFunctions[name].__endpoint);
-}
 
 const connections = {};
 

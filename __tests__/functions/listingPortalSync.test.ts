@@ -2,7 +2,8 @@ import { MINUTE_MS } from '@/domain/time';
 import { listingPortalTarget } from '@/functions/src/listings/listingPortalTarget';
 import { processListing } from '@/functions/src/listings/processListing';
 import { setListingStatus } from '@/functions/src/listings/setListingStatus';
-import { retryFailedSyncs } from '@/functions/src/portal/portalSync';
+import { PartnerError } from '@/functions/src/partners/client';
+import { retryFailedSyncs, syncToPortal } from '@/functions/src/portal/portalSync';
 
 import { createIsolatedBackend } from '../support/backend';
 import { buildListing } from '../support/builders';
@@ -96,4 +97,35 @@ test('sends a failed listing again once its retry is due', async () => {
   await retryFailedSyncs(dependencies, listingPortalTarget);
 
   expect((await readListing()).portalSync).toMatchObject({ status: 'synced', retryAt: null });
+});
+
+test('withdraws a listing that was sent and paused before its first trigger ran', async () => {
+  const { runTrigger, listingId, dependencies, db, agent } = await setUpListing();
+  await syncToPortal(dependencies, listingPortalTarget, db.doc(`listings/${listingId}`));
+  await setListingStatus(dependencies, { listingId, status: 'paused' }, agent);
+
+  await runTrigger();
+
+  expect((await listPartnerRequests(listingId)).map(({ method }) => method)).toEqual(['PUT', 'DELETE']);
+});
+
+test('stays synced when the slower of two concurrent requests fails', async () => {
+  const { readListing, listingId, dependencies, db } = await setUpListing();
+  const ref = db.doc(`listings/${listingId}`);
+  async function sendPayload() {
+    await syncToPortal(dependencies, listingPortalTarget, ref);
+    throw new PartnerError('unreachable', 'timeout');
+  }
+
+  await syncToPortal(dependencies, { ...listingPortalTarget, sendPayload }, ref);
+
+  expect((await readListing()).portalSync.status).toBe('synced');
+});
+
+test.each(['title', 'description'])('masks a number in the %s of the portal request', async (field) => {
+  const { runTrigger, listingId } = await setUpListing({ [field]: 'Owner: 13600005508' });
+
+  await runTrigger();
+
+  expect(await listPartnerRequests(listingId)).toMatchObject([{ body: { [field]: 'Owner: 136****5508' } }]);
 });

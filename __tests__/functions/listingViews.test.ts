@@ -95,3 +95,18 @@ test('counts a view on the sandbox portal, which escapes the listing text', asyn
   expect(await response.text()).toContain('&lt;b&gt;Garden');
   expect(await backend.readDocument(`listingStats/${id}`)).toMatchObject({ views: 1 });
 });
+
+test('splits 500 listings of one agent, which exceed the transform limit of a commit', async () => {
+  const { dependencies, db, seedAgent, readDocument } = createIsolatedBackend();
+  const { id: agentId } = await seedAgent();
+  const listings = Array.from({ length: 500 }, (_, index) => ({ listingId: `listing-${index}`, views: 1 }));
+  const batch = db.batch();
+  for (const { listingId } of listings) batch.set(db.doc(`listings/${listingId}`), { agentId });
+  await batch.commit();
+  const runTransaction = jest.spyOn(db, 'runTransaction');
+
+  await recordViews(dependencies, { day: TODAY, listings });
+
+  expect(runTransaction).toHaveBeenCalledTimes(3);
+  expect((await readDocument(`dailyStats/${agentId}_${TODAY}`)).views).toBe(500);
+});

@@ -7,6 +7,7 @@ import { removeUnusedMedia } from '@/functions/src/media/unusedMedia';
 
 import { createIsolatedBackend } from '../support/backend';
 import { buildListing } from '../support/builders';
+import { bindFunctions } from '../support/cloudFunctions';
 import { listUploadedFiles, setFault } from '../support/sandbox';
 
 async function isStored(url: string) {
@@ -155,6 +156,31 @@ describe('uploads', () => {
     await runJobAfter();
 
     expect(await isStored(url)).toBe(true);
+  });
+
+  test('removes a replaced profile photo whose upload check has passed', async () => {
+    const { dependencies, db, agent, uploadFile, runJobAfter } = await setUpAgent();
+    const { drainTriggers } = bindFunctions(dependencies);
+
+    for (const photoUrl of [await uploadFile(), null]) {
+      await db.doc(`agents/${agent.id}`).update(addTimestamp({ photoUrl }));
+      await drainTriggers();
+      await runJobAfter();
+    }
+
+    expect(await listUploadedFiles(agent.id)).toEqual([]);
+  });
+
+  test("removes the other agents' files when one removal fails", async () => {
+    const { agent, seedAgent, uploadFile, runJobAfter, clock } = await setUpAgent();
+    await uploadFile();
+    clock.nowMs += 1;
+    const otherUrl = await uploadFile(await seedAgent());
+    await setFault({ partner: 'media', mode: 'refusing', match: agent.id });
+
+    await expect(runJobAfter()).rejects.toThrow('status 422');
+
+    expect(await isStored(otherUrl)).toBe(false);
   });
 
   test('removes the file in the next run after the bucket failed', async () => {

@@ -1,4 +1,5 @@
-import type { QueryDefinitions } from '../query';
+import { MIRRORED_COLLECTIONS } from '../collections';
+import { buildIndexExemption, type QueryDefinitions } from '../query';
 
 const filters = [['agentId', '==']] as const;
 
@@ -6,3 +7,8 @@ export const QUERIES = {
   followUpsOfAgent: { collection: 'followUps', isGroup: true, filters },
   messagesOfAgent: { collection: 'messages', isGroup: true, filters },
 } as const satisfies QueryDefinitions;
+
+// Every query on `updatedAt` also filters by agent. An index on it alone would cap a collection at 500 writes per second.
+export const FIELD_OVERRIDES = [...MIRRORED_COLLECTIONS, 'clickCharges', 'dailyStats', 'messages'].map((collection) =>
+  buildIndexExemption(collection, 'updatedAt'),
+);

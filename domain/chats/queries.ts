@@ -1,4 +1,4 @@
-import type { FieldOverride, QueryDefinitions } from '../query';
+import { buildIndexExemption, type QueryDefinitions } from '../query';
 
 export const QUERIES = {
   messagePage: { collection: 'messages', filters: [['agentId', '==']], orderBy: [['sentAt', 'desc']] },
@@ -12,7 +12,7 @@ export const QUERIES = {
   },
 } as const satisfies QueryDefinitions;
 
-export const FIELD_OVERRIDES: FieldOverride[] = [
-  { collectionGroup: 'messages', fieldPath: 'content.text', indexes: [] },
-  { collectionGroup: 'chats', fieldPath: 'lastMessage', indexes: [] },
+export const FIELD_OVERRIDES = [
+  buildIndexExemption('messages', 'content.text'),
+  buildIndexExemption('chats', 'lastMessage'),
 ];

@@ -1,8 +1,5 @@
-import { buildTtlPolicy, type FieldOverride, type QueryDefinitions } from '../query';
+import { buildIndexExemption, buildTtlPolicy, type QueryDefinitions } from '../query';
 
 export const QUERIES = {} as const satisfies QueryDefinitions;
 
-export const FIELD_OVERRIDES: FieldOverride[] = [
-  buildTtlPolicy('viewTotals'),
-  { collectionGroup: 'viewTotals', fieldPath: 'totals', indexes: [] },
-];
+export const FIELD_OVERRIDES = [buildTtlPolicy('viewTotals'), buildIndexExemption('viewTotals', 'totals')];

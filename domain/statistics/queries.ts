@@ -1,4 +1,4 @@
-import type { FieldOverride, QueryDefinitions } from '../query';
+import { buildIndexExemption, type QueryDefinitions } from '../query';
 
 const AGENT_AND_STATUS_FILTERS = [
   ['agentId', '=='],
@@ -32,7 +32,7 @@ export const QUERIES = {
   },
 } as const satisfies QueryDefinitions;
 
-export const FIELD_OVERRIDES: FieldOverride[] = [
-  { collectionGroup: 'dailyStats', fieldPath: 'byListing', indexes: [] },
-  { collectionGroup: 'marketStats', fieldPath: 'months', indexes: [] },
+export const FIELD_OVERRIDES = [
+  buildIndexExemption('dailyStats', 'byListing'),
+  buildIndexExemption('marketStats', 'months'),
 ];

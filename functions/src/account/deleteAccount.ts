@@ -39,16 +39,17 @@ export async function deleteAccount(
   { code }: { code: string },
   { id: agentId }: Agent,
 ): Promise<void> {
-  const { db, hashSecret } = dependencies;
+  const { db, hashSecret, getNowMs } = dependencies;
   const phone = await requireAgentPhone({ db }, agentId);
   await redeemCode(dependencies, phone, code);
 
   await leaveStore(dependencies, { id: agentId });
+  const deletion: AccountDeletion = { ledgerId: randomUUID(), requestedAt: getNowMs() };
   await db
     .batch()
     .set(db.doc(`agents/${agentId}`), buildTombstone(agentId))
     .delete(db.doc(getPhoneIndexPath(hashSecret, phone)))
-    .create(db.doc(`accountDeletions/${agentId}`), { ledgerId: randomUUID() } satisfies AccountDeletion)
+    .create(db.doc(`accountDeletions/${agentId}`), deletion)
     .commit();
   await tryToEraseAccount(dependencies, agentId);
 }

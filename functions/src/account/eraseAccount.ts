@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { QUERIES } from '@/domain/account/queries';
+import { MINUTE_MS } from '@/domain/time';
 
 import { writeQueryResults } from '../core/batches';
 import { buildQuery } from '../core/queries';
@@ -8,10 +9,14 @@ import { readDocument, readRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { withdrawFromPortal } from './withdrawFromPortal';
 
+/** Exceeds the longest function timeout. */
+const IN_FLIGHT_WRITE_WINDOW_MS = 10 * MINUTE_MS;
+
 /** A server-only document that exists until the account is fully erased. Its id is the agent's id. */
 export interface AccountDeletion {
   /** Replaces `agentId` on charges and top-ups. Nothing links it to the agent once this document is gone. */
   ledgerId: string;
+  requestedAt: number;
 }
 
 function closeWallet({ db, getNowMs }: Dependencies, agentId: string, ledgerId: string): Promise<void> {
@@ -47,10 +52,12 @@ async function deleteOwnedDocuments({ db }: Dependencies, agentId: string): Prom
 
 /** Every step can be repeated, so an interrupted run is resumed by running it again. */
 export async function eraseAccount(dependencies: Dependencies, agentId: string): Promise<void> {
-  const { db, auth, mediaBucket } = dependencies;
+  const { db, auth, mediaBucket, getNowMs } = dependencies;
   const deletionPath = `accountDeletions/${agentId}`;
   const deletion = await readDocument<AccountDeletion>({ db }, deletionPath);
   if (!deletion) return;
+  // A handler that started before the tombstone can write after this run, so a later run must follow.
+  const needsAnotherRun = getNowMs() - deletion.requestedAt < IN_FLIGHT_WRITE_WINDOW_MS;
 
   await withdrawFromPortal(dependencies, agentId);
   await closeWallet(dependencies, agentId, deletion.ledgerId);
@@ -60,5 +67,5 @@ export async function eraseAccount(dependencies: Dependencies, agentId: string):
   await auth.deleteUser(agentId).catch((error: { code?: string }) => {
     if (error.code !== 'auth/user-not-found') throw error;
   });
-  await db.doc(deletionPath).delete();
+  if (!needsAnotherRun) await db.doc(deletionPath).delete();
 }

@@ -4,10 +4,11 @@ import type { CloudFunctions, FunctionBuilders } from '../core/builders';
 import { syncToPortal } from '../portal/portalSync';
 import { cardPortalTarget } from './cardPortalTarget';
 import { deleteAccount, requestDeletionCode, resumeAccountDeletions } from './deleteAccount';
+import { processAgent } from './processAgent';
 
 export function createAccountFunctions({ buildCallable, buildJob, buildTrigger }: FunctionBuilders): CloudFunctions {
   return {
-    syncAgentCard: buildTrigger('agents', (dependencies, { ref }) => syncToPortal(dependencies, cardPortalTarget, ref)),
+    processAgent: buildTrigger('agents', processAgent),
     retryCardSync: buildCallable(retryCardSyncContract, (dependencies, _input, agent) =>
       syncToPortal(dependencies, cardPortalTarget, dependencies.db.doc(`agents/${agent.id}`), { isRetry: true }),
     ),

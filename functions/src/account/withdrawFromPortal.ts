@@ -10,11 +10,14 @@ import { syncToPortal, toMicroseconds } from '../portal/portalSync';
 import { promotionPortalTarget } from '../promotions/promotionPortalTarget';
 import { livePortalTarget } from '../studio/portalTargets';
 
-async function assertPortalConfirmed(ref: DocumentReference): Promise<void> {
-  if ((await ref.get()).get('portalSync.status') === 'failed') throw new Error(`The portal still holds ${ref.path}`);
+/** A refusal passes, because a retry cannot change it, and the portal may never have accepted the record. */
+async function assertPortalReplied(ref: DocumentReference): Promise<void> {
+  if ((await ref.get()).get('portalSync.failure') === 'unreachable') {
+    throw new Error(`The portal did not reply to the withdrawal of ${ref.path}`);
+  }
 }
 
-/** Ends promotions and live sessions, and withdraws listings and the card. Throws unless the portal confirms each. */
+/** Ends promotions and live sessions, and withdraws listings and the card. The portal must confirm the card. */
 export async function withdrawFromPortal(dependencies: Dependencies, agentId: string): Promise<void> {
   const { db, partners } = dependencies;
 
@@ -36,16 +39,16 @@ export async function withdrawFromPortal(dependencies: Dependencies, agentId: st
   );
   await processRecords('promotions', async (ref) => {
     await syncToPortal(dependencies, promotionPortalTarget, ref, { isRetry: true });
-    await assertPortalConfirmed(ref);
+    await assertPortalReplied(ref);
   });
   await processRecords('listings', async (ref) => {
     await syncToPortal(dependencies, listingPortalTarget, ref, { isRetry: true });
-    await assertPortalConfirmed(ref);
+    await assertPortalReplied(ref);
   });
   await processRecords('liveSessions', async (ref) => {
     await ref.update({ status: 'ended' });
     await syncToPortal(dependencies, livePortalTarget, ref, { isRetry: true });
-    await assertPortalConfirmed(ref);
+    await assertPortalReplied(ref);
   });
   await withdrawPublicProfile(partners.portal, agentId, toMicroseconds(Timestamp.now()));
 }

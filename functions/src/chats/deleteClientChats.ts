@@ -24,9 +24,10 @@ async function deleteChat(dependencies: Dependencies, agentId: string, chatId: s
     const batch = db.batch();
     for (const document of page) {
       const message = decodeSnapshot<Message>(document);
-      if (message?.direction === 'outbound' && message.content.type === 'image') {
-        await mediaBucket.removeObject(agentId, message.content.url);
-      }
+      // The id of an inbound message stays, so that a redelivery cannot restore it. Without a time, no thread lists it.
+      if (message?.direction === 'inbound') batch.set(document.ref, { agentId, isDeleted: true });
+      if (message?.direction !== 'outbound') continue;
+      if (message.content.type === 'image') await mediaBucket.removeObject(agentId, message.content.url);
       batch.delete(document.ref);
     }
     await batch.commit();
@@ -42,8 +43,10 @@ export async function deleteClientChats(dependencies: Dependencies, client: Clie
   // A client who called from the portal card was recognised by number, and that number is also kept with a chat.
   const calls = await queryRecords(dependencies, QUERIES.callsOfClient, [clientId]);
   for (const { target } of calls) {
-    const chat = target.collection === 'chats' && (await readRecord(dependencies, 'chats', target.recordId));
-    if (chat && !(await findChatClient(dependencies, chat))) await deleteChat(dependencies, agentId, chat.id);
+    if (target.collection !== 'chats') continue;
+    // A tombstone is deleted again, because an interrupted run can have left its number and messages.
+    const chat = await readRecord(dependencies, 'chats', target.recordId);
+    if (!chat || !(await findChatClient(dependencies, chat))) await deleteChat(dependencies, agentId, target.recordId);
   }
   await deleteCalls(dependencies, calls);
 }

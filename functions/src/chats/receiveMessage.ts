@@ -12,7 +12,7 @@ import type { RecordContent } from '@/domain/record';
 
 import { isAssignedPhone } from '../contacts/phones';
 import { hashId } from '../core/hash';
-import { buildDocument, readDocument, readRecord, type TransactionContext } from '../core/records';
+import { buildDocument, readRecord, type TransactionContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { notifyAgent, type AgentNotification } from '../push/notifyAgent';
 import { findChatClient, readOrBuildChat, writeChat } from './chatRecords';
@@ -47,14 +47,14 @@ async function storeMessage(
   if (!agent || (isNew && !client && !agent.contactVisible)) return { isAccepted: false };
 
   const id = hashId(input.portalMessageId);
-  const path = getRecordPath('messages', id, { chatId: chat.id });
-  if (await readDocument(context, path)) return { isAccepted: true };
+  const ref = context.db.doc(getRecordPath('messages', id, { chatId: chat.id }));
+  if ((await context.transaction.get(ref)).exists) return { isAccepted: true };
 
   const { content, phone } = maskContent(input.content);
   const fields: RecordContent<Message> = { chatId: chat.id, direction: 'inbound', content, sentAt, portalUserRef };
   const preview = buildPreview({ ...fields, id, agentId, updatedAt: sentAt });
   const lastMessage = getLatestPreview(chat, preview);
-  context.transaction.set(context.db.doc(path), buildDocument<'messages'>(agentId, fields));
+  context.transaction.set(ref, buildDocument<'messages'>(agentId, fields));
   writeChat(context, { ...chat, lastMessage, inboundCount: chat.inboundCount + 1 }, phone);
   return { isAccepted: true, notification: buildNotification(chat.id, client?.name ?? chat.displayName, preview) };
 }

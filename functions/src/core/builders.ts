@@ -8,12 +8,13 @@ import type * as z from 'zod/mini';
 import type { Agent } from '@/domain/agents/agent';
 import { FUNCTIONS_REGION, type CallableContract } from '@/domain/callable';
 import { getRecordPath, type CollectionName, type RecordTypes } from '@/domain/collections';
+import { AppError } from '@/domain/errors';
 import { decodeRecord } from '@/domain/record';
 
 import type { Dependencies } from '../dependencies';
 import type { PartnerName } from '../partners/client';
 import { getCaller, requireActiveAgent, toHttpsError, type Caller } from './callable';
-import { parseInput } from './input';
+import { MAX_BODY_BYTES, parseInput } from './input';
 import { handleWebhook } from './webhook';
 
 /** `before` and `after` include tombstones. They can be stale: read `ref` for the current state. */
@@ -28,7 +29,7 @@ export type CloudFunctions = Record<string, object>;
 type CallableBuilder<Context> = <Input extends z.ZodMiniType, Result extends z.ZodMiniType>(
   contract: CallableContract<Input, Result>,
   handler: (dependencies: Dependencies, input: z.output<Input>, context: Context) => Promise<z.input<Result> | void>,
-  limits?: Pick<GlobalOptions, 'memory' | 'timeoutSeconds'>,
+  limits?: Pick<GlobalOptions, 'memory' | 'timeoutSeconds' | 'concurrency'> & { maxBodyBytes?: number },
 ) => object;
 
 /** Turns plain handlers into Cloud Functions. */
@@ -61,9 +62,17 @@ export function createBuilders(
 ): FunctionBuilders {
   const options = { region: FUNCTIONS_REGION, secrets };
 
-  const buildPublicCallable: CallableBuilder<Caller> = (contract, handler, limits) =>
+  const buildPublicCallable: CallableBuilder<Caller> = (
+    contract,
+    handler,
+    { maxBodyBytes = MAX_BODY_BYTES, ...limits } = {},
+  ) =>
     onCall({ ...options, ...limits }, async (request) => {
       try {
+        const bodyBytes = request.rawRequest.rawBody.length;
+        if (bodyBytes > maxBodyBytes) {
+          throw new AppError('invalidInput', `body (${bodyBytes} bytes) exceeds ${maxBodyBytes} bytes`);
+        }
         const input = parseInput(contract.inputSchema, request.data ?? {});
         return (await handler(getDependencies(), input, getCaller(request))) ?? {};
       } catch (error) {

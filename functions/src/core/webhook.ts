@@ -4,8 +4,7 @@ import type { Request } from 'firebase-functions/v2/https';
 import { AppError } from '@/domain/errors';
 
 import { hasValidSignature } from '../partners/signature';
-
-const MAX_BODY_BYTES = 1024 * 1024;
+import { MAX_BODY_BYTES } from './input';
 
 interface WebhookReply {
   status: number;

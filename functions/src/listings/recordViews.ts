@@ -6,9 +6,10 @@ import { recordIdSchema } from '@/domain/schemas';
 import { getDailyStatsId } from '@/domain/statistics/counters';
 import { addDays, getDayStartMs, getShanghaiDay } from '@/domain/time';
 
+import { processPages, splitIntoChunks } from '../core/batches';
 import { readDocument, readRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
-import { incrementStats } from '../statistics/incrementStats';
+import { incrementStats, MAX_LISTINGS_PER_INCREMENT } from '../statistics/incrementStats';
 
 type ReportedTotals = ViewReport['listings'];
 
@@ -48,7 +49,9 @@ export async function recordViews({ db, getNowMs }: Dependencies, { day, listing
     throw new AppError('invalidInput', `day (${day}) must be within the last ${VIEW_RETENTION_DAYS} days`);
   }
   const totalsByAgent = await groupByAgent(db, listings);
-  await Promise.all(
-    [...totalsByAgent].map(([agentId, totals]) => recordAgentViews(db, agentId, { day, listings: totals })),
-  );
+  await processPages([[...totalsByAgent]], async ([agentId, totals]) => {
+    for (const chunk of splitIntoChunks(totals, MAX_LISTINGS_PER_INCREMENT)) {
+      await recordAgentViews(db, agentId, { day, listings: chunk });
+    }
+  });
 }

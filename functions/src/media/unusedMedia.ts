@@ -5,6 +5,7 @@ import { buildMirrorQuery } from '@/domain/query';
 import { listStrings } from '@/domain/sync/mutation';
 import { MINUTE_MS } from '@/domain/time';
 
+import { processPages, splitIntoChunks } from '../core/batches';
 import { hashId } from '../core/hash';
 import { buildQuery, queryDocuments, readPages } from '../core/queries';
 import type { Dependencies } from '../dependencies';
@@ -12,8 +13,14 @@ import type { Dependencies } from '../dependencies';
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MAX_CHECKS_PER_SCAN = 500;
 const MAX_CONCURRENT_REMOVALS = 20;
-/** Every field of every collection that an agent edits is searched, so that a new media field needs no registration. */
-const RECORD_QUERIES = [...MIRRORED_COLLECTIONS.map(buildMirrorQuery), QUERIES.messagesWrittenSince];
+/**
+ * Every field of every collection that an agent edits is searched, so that a new media field needs no registration.
+ * The usual holders of files come first, because the search stops once it has found every file.
+ */
+const RECORD_QUERIES = [
+  ...[...new Set(['listings', 'vrTours', ...MIRRORED_COLLECTIONS] as const)].map(buildMirrorQuery),
+  QUERIES.messagesWrittenSince,
+];
 
 /** A server-only document: at `checkAt`, remove `url` unless a record written since `writtenSince` contains it. */
 interface MediaCheck {
@@ -68,20 +75,17 @@ async function runDueChecks(dependencies: Dependencies, agentId: string, nowMs: 
     await db.doc(getCheckPath(agentId, url)).delete();
   }
 
-  for (let index = 0; index < checks.length; index += MAX_CONCURRENT_REMOVALS) {
-    await Promise.all(checks.slice(index, index + MAX_CONCURRENT_REMOVALS).map(completeCheck));
+  await processPages(splitIntoChunks(checks, MAX_CONCURRENT_REMOVALS), completeCheck);
+}
+
+async function* readDueAgentIds({ db }: Dependencies, nowMs: number): AsyncGenerator<string[]> {
+  for await (const page of readPages(buildQuery(db, QUERIES.dueMediaChecks, [nowMs]))) {
+    yield [...new Set<string>(page.map((check) => check.get('agentId')))];
   }
 }
 
 /** Works through the due checks agent by agent. A run that fails or times out leaves the rest to the next run. */
-export async function removeUnusedMedia(dependencies: Dependencies): Promise<void> {
+export function removeUnusedMedia(dependencies: Dependencies): Promise<void> {
   const nowMs = dependencies.getNowMs();
-
-  async function findNextAgentId(): Promise<string | undefined> {
-    return (await queryDocuments<MediaCheck>(dependencies, QUERIES.dueMediaChecks, [nowMs], 1))[0]?.agentId;
-  }
-
-  for (let agentId = await findNextAgentId(); agentId; agentId = await findNextAgentId()) {
-    await runDueChecks(dependencies, agentId, nowMs);
-  }
+  return processPages(readDueAgentIds(dependencies, nowMs), (agentId) => runDueChecks(dependencies, agentId, nowMs));
 }

@@ -64,7 +64,9 @@ export function createPartnerClient({ baseUrl, secret, timeoutMs }: PartnerSetti
         throw new PartnerError(failure, `${method} ${path} returned status ${response.status}`);
       } catch (error) {
         if (error instanceof PartnerError) throw error;
-        throw new PartnerError('unreachable', `${method} ${path} returned no valid reply: ${String(error)}`);
+        // A SyntaxError quotes the reply, which can hold a raw number. This message reaches logs and callers.
+        const reason = error instanceof SyntaxError ? 'the body is not JSON' : String(error);
+        throw new PartnerError('unreachable', `${method} ${path} returned no valid reply: ${reason}`);
       }
     },
   };

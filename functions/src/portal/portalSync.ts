@@ -87,8 +87,11 @@ export async function syncToPortal<Collection extends SyncedCollection, Payload,
 
   await db.runTransaction(async (transaction) => {
     const currentRecord = await readDocument<RecordTypes[Collection]>({ db, transaction }, ref.path);
-    if (!currentRecord || (currentRecord.portalSync?.version ?? 0) > version) return;
-    const portalSync = { payloadHash, version, ...buildOutcome(result.failure, currentRecord.portalSync, getNowMs()) };
+    const storedSync = currentRecord?.portalSync;
+    if (!currentRecord || (storedSync?.version ?? 0) > version) return;
+    // A callable and the trigger can send the same payload at once, and one success is enough.
+    if (result.failure && storedSync?.status === 'synced' && storedSync.version === version) return;
+    const portalSync = { payloadHash, version, ...buildOutcome(result.failure, storedSync, getNowMs()) };
     const changes = result.failure === null ? target.getSuccessChanges?.(currentRecord, result.reply) : {};
     transaction.update(ref, addTimestamp({ ...changes, portalSync }));
   });

@@ -6,6 +6,9 @@ import type { Day } from '@/domain/time';
 
 import { addTimestamp, type Writer } from '../core/records';
 
+/** Firestore allows 500 field transforms on one document in a commit, and a listing takes up to two in `dailyStats`. */
+export const MAX_LISTINGS_PER_INCREMENT = 200;
+
 interface StatsIncrement {
   agentId: string;
   day: Day;
