@@ -19,7 +19,7 @@ const PHONE_PATTERN = new RegExp(
   'g',
 );
 
-export interface MaskedText {
+interface MaskedText {
   text: string;
   /** The normalized numbers that were masked, in order of appearance. */
   phones: string[];

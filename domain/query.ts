@@ -1,6 +1,6 @@
 import { isSubcollection, type MirroredCollection } from './collections';
 
-export type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
+type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
 
 /** The shape of a Firestore query. The caller supplies one value per filter, in order. */
 export interface QueryDefinition<Collection extends string = string> {

@@ -3,7 +3,7 @@ export function normalizeSearchText(text: string): string {
   return text.normalize('NFKC').toLowerCase().trim();
 }
 
-export function splitSearchTerms(query: string): string[] {
+function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 

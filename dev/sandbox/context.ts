@@ -6,7 +6,7 @@ import type { PortalListing } from '@/functions/src/partners/portalListings';
 import type { BackendAddress } from '../settings';
 import type { Html } from './html';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   body: unknown;

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import express, { Router } from 'express';
 
-export const DEMO_MEDIA_DIRECTORY = path.resolve(__dirname, '../demo-media');
+const DEMO_MEDIA_DIRECTORY = path.resolve(__dirname, '../demo-media');
 
 /** Serves the demo media and the copies of uploaded files. `?agentId=` limits a request to that agent's copies. */
 export function createMediaRouter(): Router {

@@ -5,7 +5,7 @@ import { addDays, getDayStartMs, getShanghaiDay, HOUR_MS, MINUTE_MS, type Day } 
 import { getViewingEndMs, listOverlappingViewings, type Viewing } from './viewing';
 
 /** iOS keeps only this many scheduled notifications per app. */
-export const MAX_REMINDER_COUNT = 64;
+const MAX_REMINDER_COUNT = 64;
 const REMINDER_ADVANCE_MS = { viewing: 30 * MINUTE_MS, followUp: 10 * MINUTE_MS };
 const DEAL_REMINDER_HOUR = 9;
 const DEFAULT_APPOINTMENT_HOUR = 10;
@@ -23,7 +23,7 @@ interface AgendaSources {
   deals: Deal[];
 }
 
-export interface AgendaSection {
+interface AgendaSection {
   /** Null for the section of overdue items. */
   day: Day | null;
   items: AgendaItem[];

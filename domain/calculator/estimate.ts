@@ -22,7 +22,7 @@ export interface Purchase extends TaxFacts {
   commissionPercent: number;
 }
 
-export interface LoanPart extends Loan {
+interface LoanPart extends Loan {
   lender: 'commercial' | 'provident';
 }
 

@@ -11,7 +11,7 @@ const INCOME_TAX_PERCENT = 1;
 
 /** Which of the buyer's homes this one will be. `third` includes every later one. */
 export const HOME_ORDINALS = ['first', 'second', 'third'] as const;
-export type HomeOrdinal = (typeof HOME_ORDINALS)[number];
+type HomeOrdinal = (typeof HOME_ORDINALS)[number];
 
 const DEED_TAX_PERCENT = { firstSmall: 1, firstLarge: 1.5, secondSmall: 1, secondLarge: 2, third: 3 };
 type DeedTaxRule = keyof typeof DEED_TAX_PERCENT;

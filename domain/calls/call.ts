@@ -36,7 +36,7 @@ export type CallEvent =
   | { status: (typeof FINAL_CALL_STATUSES)[number]; durationSec: number };
 
 /** What the app says about a call. */
-export type CallPhase =
+type CallPhase =
   | 'ringingAgent'
   | 'ringingContact'
   | 'incoming'

@@ -97,10 +97,7 @@ export function listMatchingListings(needs: Needs, listings: Listing[]): Listing
 }
 
 /** Returns the previous price if the last change was a cut. A queued change counts, although the history lacks it. */
-export function getPriceBeforeCut({
-  price,
-  priceHistory = [],
-}: Pick<Listing, 'price' | 'priceHistory'>): number | null {
+function getPriceBeforeCut({ price, priceHistory = [] }: Pick<Listing, 'price' | 'priceHistory'>): number | null {
   const previousPrice = priceHistory.findLast((entry) => entry.price !== price)?.price;
   return price && previousPrice && previousPrice > price ? previousPrice : null;
 }

@@ -1,7 +1,7 @@
 import type { Viewing } from '../agenda/viewing';
 import type { FollowUp } from './client';
 
-export type TimelineEntry = { id: string; at: number } & ({ viewing: Viewing } | { followUp: FollowUp });
+type TimelineEntry = { id: string; at: number } & ({ viewing: Viewing } | { followUp: FollowUp });
 
 /** Lists a client's viewings and follow-ups, latest first. A viewing stands in for the visit that it logged. */
 export function listTimelineEntries(clientId: string, followUps: FollowUp[], viewings: Viewing[]): TimelineEntry[] {

@@ -32,7 +32,7 @@ const STANDARD_ITEMS = {
   },
 } as const satisfies Record<ListingKind, Record<OpenDealStage, string[]>>;
 
-export type StandardItemKey = (typeof STANDARD_ITEMS)[ListingKind][OpenDealStage][number];
+type StandardItemKey = (typeof STANDARD_ITEMS)[ListingKind][OpenDealStage][number];
 
 export function buildChecklist(kind: ListingKind): ChecklistItem[] {
   return OPEN_DEAL_STAGES.flatMap((stage) =>

@@ -10,7 +10,7 @@ export const PIPELINE_FILTERS = ['open', ...DEAL_STAGES] as const;
 export type PipelineFilter = (typeof PIPELINE_FILTERS)[number];
 
 /** Whole yuan. Sale prices and monthly rents are different units, so they have separate totals. */
-export interface PipelineTotals {
+interface PipelineTotals {
   saleValue: number;
   monthlyRent: number;
   commission: number;

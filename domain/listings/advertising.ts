@@ -27,9 +27,9 @@ const PATTERNS_BY_RULE = {
   residencyOrSchool: ['(?:包|保证?|确保)(?:落户|入学|上学|上名校|学位)|(?:送|解决)(?:户口|学位)'],
 };
 
-export type AdvertisingRule = keyof typeof PATTERNS_BY_RULE;
+type AdvertisingRule = keyof typeof PATTERNS_BY_RULE;
 
-export interface AdvertisingIssue {
+interface AdvertisingIssue {
   rule: AdvertisingRule;
   phrases: string[];
 }

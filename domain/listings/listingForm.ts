@@ -36,7 +36,7 @@ export interface ListingFormValues extends Omit<ListingContent, NumberField>, Re
   ownerPhone: string;
 }
 
-export function getPriceUnit({ kind, salePriceUnit }: Pick<ListingFormValues, 'kind' | 'salePriceUnit'>): PriceUnit {
+function getPriceUnit({ kind, salePriceUnit }: Pick<ListingFormValues, 'kind' | 'salePriceUnit'>): PriceUnit {
   return kind === 'sale' ? salePriceUnit : 'yuan';
 }
 

@@ -3,7 +3,7 @@ import { MIN_PHOTO_COUNT, type ListingContent } from './listing';
 export type PublishingErrorCode =
   'tooFewPhotos' | 'tooManyPhotos' | 'areaRequired' | 'priceRequired' | 'floorZero' | 'floorAboveTotal';
 
-export interface PublishingIssue {
+interface PublishingIssue {
   field: keyof ListingContent;
   code: PublishingErrorCode | 'required';
 }

@@ -1,11 +1,11 @@
 import type { Listing, ListingContent, PropertyType } from './listing';
 
-export const FULL_SCORE_PHOTO_COUNT = 20;
+const FULL_SCORE_PHOTO_COUNT = 20;
 export const FULL_SCORE_DESCRIPTION_LENGTH = 100;
 export const MAX_QUALITY_POINTS = { photos: 30, video: 15, vr: 20, description: 15, fields: 20 } as const;
 
 export type QualityPart = keyof typeof MAX_QUALITY_POINTS;
-export type ScoredListing = ListingContent & Pick<Listing, 'vrTourId'>;
+type ScoredListing = ListingContent & Pick<Listing, 'vrTourId'>;
 type ScoredField = 'address' | 'district' | 'areaM2' | 'price' | 'description' | LayoutField;
 type LayoutField = 'rooms' | 'halls' | 'floor' | 'totalFloors';
 

@@ -1,6 +1,6 @@
 import { normalizeValueText } from './numbers';
 
-export interface NumberRange {
+interface NumberRange {
   minimum: number | null;
   maximum: number | null;
 }

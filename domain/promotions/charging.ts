@@ -4,7 +4,7 @@ import type { Click } from './contracts';
 import { applyBudget, isRunning, pausePromotion, rollOverPromotion } from './lifecycle';
 import type { Promotion } from './promotion';
 
-export interface ChargeDecision extends Pick<ClickCharge, 'amountFen' | 'noChargeReason'> {
+interface ChargeDecision extends Pick<ClickCharge, 'amountFen' | 'noChargeReason'> {
   /** True when this click pauses all of the agent's promotions. */
   isBalanceLow: boolean;
 }

@@ -18,7 +18,7 @@ export const MIN_BID_FEN = 50;
 export const MAX_BID_FEN = 100_000;
 export const BID_STEP_FEN = 10;
 export const MAX_DAILY_BUDGET_FEN = 100_000_000;
-export const MAX_CLICKS_PER_REQUEST = 500;
+const MAX_CLICKS_PER_REQUEST = 500;
 
 export const bidSchema = z
   .int()

@@ -71,7 +71,7 @@ export function buildNumberColumn<Content>(
   };
 }
 
-export function findChoice<Value>(choices: Choices<Value>, text: string): Value | undefined {
+function findChoice<Value>(choices: Choices<Value>, text: string): Value | undefined {
   const name = normalizeValueText(text);
   return choices.find(([, names]) => names.some((candidate) => normalizeValueText(candidate) === name))?.[0];
 }

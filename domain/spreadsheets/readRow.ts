@@ -8,7 +8,7 @@ const SUMMARY_ROW_PATTERN = /^(合\s*计|总\s*计|小\s*计|(grand |sub)?total)
 /** What Excel makes of `6/18` or `3-4`. */
 const DATE_PATTERN = /^(\d{4}[-/]\d+[-/]\d+|\d+月\d+日|\d+-[a-z]{3}|[a-z]{3}-\d+)$/i;
 
-export interface RowSettings {
+interface RowSettings {
   headers: string[];
   columnMapping: ColumnMapping;
   agentCity: string;

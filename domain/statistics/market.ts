@@ -24,7 +24,7 @@ export const marketStatSchema = z.object({
 });
 
 export type MarketStat = z.infer<typeof marketStatSchema>;
-export type MarketFigures = Record<MarketMetric, number>;
+type MarketFigures = Record<MarketMetric, number>;
 
 /** Every month of one district and kind in one document, so that a city costs one read per district. */
 export interface MarketSeries {

@@ -15,7 +15,7 @@ export const OVERPRICED_PERCENT = 20;
 export const MIN_ALERT_SPEND_FEN = 2000;
 export const SPENDING_STATUSES: PromotionStatus[] = ['active', 'exhausted'];
 
-export interface MonitoringInput {
+interface MonitoringInput {
   agent: Pick<Agent, 'districts' | 'priceAlertPercent'>;
   publishedListings: Listing[];
   /** Promotions with one of `SPENDING_STATUSES`. */

@@ -6,7 +6,7 @@ import { addDays, listDaysUntil, type Day } from '../time';
 import { getMedian } from './arithmetic';
 import { sumCounters, type Counters, type DailyStats } from './counters';
 
-export const FUNNEL_STAGES = ['views', 'clicks', 'leads', 'viewings', 'deals'] as const;
+const FUNNEL_STAGES = ['views', 'clicks', 'leads', 'viewings', 'deals'] as const;
 
 export interface PeriodResults {
   /** Oldest first. A day without events has zeros. */

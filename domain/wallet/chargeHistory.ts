@@ -2,7 +2,7 @@ import type { DailyStats } from '../statistics/counters';
 import { getShanghaiDay } from '../time';
 import type { ClickCharge } from './wallet';
 
-export interface DayTotals {
+interface DayTotals {
   clickCount: number;
   spendFen: number;
 }

@@ -6,8 +6,8 @@ import { externalIdSchema, recordIdSchema } from '../schemas';
 
 export type WalletErrorCode = 'topUpOutOfRange';
 
-export const MIN_TOP_UP_FEN = 100;
-export const MAX_TOP_UP_FEN = 5_000_000;
+const MIN_TOP_UP_FEN = 100;
+const MAX_TOP_UP_FEN = 5_000_000;
 
 const topUpAmountSchema = z
   .int('topUpOutOfRange')

@@ -18,7 +18,7 @@ export interface TopUp extends OwnedRecord {
   createdAt: number;
 }
 
-export type NoChargeReason = Exclude<PromotionStatus, 'active'> | 'lowBalance' | 'unknownPromotion';
+type NoChargeReason = Exclude<PromotionStatus, 'active'> | 'lowBalance' | 'unknownPromotion';
 
 /** Its id is the hash of `portalClickId`. A click on an unknown promotion has an empty `agentId` and `listingId`. */
 export interface ClickCharge extends OwnedRecord {

@@ -9,7 +9,7 @@ import { findClientByPhone, readPhone } from '../contacts/phones';
 import { buildDocument, requireOwnRecord, type ReadContext } from '../core/records';
 
 /** The other party of a call. `phone` is the raw number. */
-export interface CallContact extends Pick<Call, 'agentId' | 'target' | 'clientId' | 'contactName'> {
+interface CallContact extends Pick<Call, 'agentId' | 'target' | 'clientId' | 'contactName'> {
   phone: string;
 }
 

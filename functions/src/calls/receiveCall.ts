@@ -7,7 +7,7 @@ import { readRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { buildCallDocument, identifyChatContact } from './callRecords';
 
-export type IncomingCallReply = { accepted: false } | { accepted: true; callId: string; agentPhone: string };
+type IncomingCallReply = { accepted: false } | { accepted: true; callId: string; agentPhone: string };
 
 /** Tells the relay which number to ring. The caller's number is kept with a chat, so that the agent can call back. */
 export function receiveCall({ db, getNowMs }: Dependencies, input: IncomingCall): Promise<IncomingCallReply> {

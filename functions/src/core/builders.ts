@@ -69,9 +69,9 @@ export function createBuilders(
   ) =>
     onCall({ ...options, ...limits }, async (request) => {
       try {
-        const bodyBytes = request.rawRequest.rawBody.length;
-        if (bodyBytes > maxBodyBytes) {
-          throw new AppError('invalidInput', `body (${bodyBytes} bytes) exceeds ${maxBodyBytes} bytes`);
+        const { rawBody = Buffer.alloc(0) } = request.rawRequest;
+        if (rawBody.length > maxBodyBytes) {
+          throw new AppError('invalidInput', `body (${rawBody.length} bytes) exceeds ${maxBodyBytes} bytes`);
         }
         const input = parseInput(contract.inputSchema, request.data ?? {});
         return (await handler(getDependencies(), input, getCaller(request))) ?? {};

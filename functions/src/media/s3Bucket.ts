@@ -10,7 +10,7 @@ const UPLOAD_URL_TTL_SECONDS = 900;
 const REQUEST_TIMEOUT_MS = 10_000;
 const OBJECT_NAME = '[0-9a-f-]{36}\\.\\w{3}';
 
-export interface BucketSettings {
+interface BucketSettings {
   /** The full address of the bucket, in path or virtual-host style. Its objects must be publicly readable. */
   bucketUrl: string;
   region: string;

@@ -23,7 +23,7 @@ const LOW_BALANCE_NOTIFICATION: AgentNotification = {
   },
 };
 
-export interface ClickCounts {
+interface ClickCounts {
   chargedCount: number;
   unchargedCount: number;
   duplicateCount: number;
