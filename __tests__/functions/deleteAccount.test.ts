@@ -82,11 +82,9 @@ describe('after an interruption and the resuming job', () => {
   });
 
   test('the portal has ended the promotion and withdrawn the listing and the card', async () => {
-    const { promotions, listings, agents } = account.records;
+    const paths = ['promotions', 'listings', 'agents'].map((name) => `/portal/${name}/${account.records[name].id}`);
 
-    const requests = await Promise.all(
-      [promotions, listings, agents].map(async ({ id }) => (await listPartnerRequests(id)).at(-1)),
-    );
+    const requests = await Promise.all(paths.map(async (path) => (await listPartnerRequests(path)).at(-1)));
 
     expect(requests).toMatchObject([{ body: { status: 'ended' } }, { method: 'DELETE' }, { method: 'DELETE' }]);
   });
