@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
@@ -36,6 +36,8 @@ export function PhotosCard({ form, photoImport }: SectionProps & { photoImport: 
   const thumbnailUrls = useWatch({ control, name: 'thumbnailUrls' });
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [menu, setMenu] = useState({ index: 0, isOpen: false });
+  // Lifting the finger after a drag can also count as a press, which must not open the photo's menu.
+  const isDraggingRef = useRef(false);
   const photos = listPhotos({ photoUrls: field.value, thumbnailUrls });
   const { pendingCount, addPhotos } = photoImport;
   const freeCount = MAX_PHOTO_COUNT - photos.length - pendingCount;
@@ -47,6 +49,15 @@ export function PhotosCard({ form, photoImport }: SectionProps & { photoImport: 
     // The camera closes only now, because iOS cannot present the picker while a modal is being dismissed.
     setIsCameraOpen(false);
     await addPhotos(assets.map(({ uri }) => uri));
+  }
+
+  function startDrag(): void {
+    isDraggingRef.current = true;
+    playSelectionHaptic();
+  }
+
+  function finishDrag(): void {
+    isDraggingRef.current = false;
   }
 
   function dropPhoto({ key, toIndex }: { key: string; toIndex: number }): void {
@@ -68,7 +79,7 @@ export function PhotosCard({ form, photoImport }: SectionProps & { photoImport: 
             photo={item}
             label={t('listingEditor.photos.photo', { position: index + 1 })}
             isCover={index === 0}
-            onPress={() => setMenu({ index, isOpen: true })}
+            onPress={() => setMenu({ index, isOpen: !isDraggingRef.current })}
           />
         )}
       </Sortable.Handle>
@@ -89,8 +100,9 @@ export function PhotosCard({ form, photoImport }: SectionProps & { photoImport: 
         data={freeCount > 0 ? [...photos, ...SOURCES] : photos}
         keyExtractor={getTileKey}
         renderItem={renderTile}
-        onDragStart={playSelectionHaptic}
+        onDragStart={startDrag}
         onDragEnd={dropPhoto}
+        onActiveItemDropped={finishDrag}
       />
       {photos.length < MIN_PHOTO_COUNT && !fieldState.invalid && (
         <Text variant="caption" color="tertiary">

@@ -37,6 +37,7 @@ test('dragging a photo to the first position makes it the cover', async ({ page 
   await page.mouse.down();
   await page.waitForTimeout(LONG_PRESS_DURATION_MS);
   await page.mouse.move(target.x + target.width / 4, target.y + target.height / 2, { steps: 20 });
+  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
   await page.mouse.up();
   await getControl(page, 'Save').click();
 
