@@ -6,7 +6,7 @@ import { createIsolatedBackend } from '../support/backend';
 import { buildListing, NOW_MS, PUDONG } from '../support/builders';
 import { seedCity } from '../support/city';
 import { buildProspect } from '../support/clientBuilders';
-import { countServerReads } from '../support/countReads';
+import { countServerOperations } from '../support/countOperations';
 import { postWebhook } from '../support/sandbox';
 
 const XUHUI = '310104';
@@ -86,11 +86,13 @@ test('offers the next prospect to the district agents who missed the previous on
 
 test('reads no more documents with ten times as many agents', async () => {
   await seedCity(backend.db, 25, [PUDONG]);
-  const smallCityReadCount = await countServerReads(deliverProspect);
+  const smallCity = await countServerOperations(deliverProspect);
   backend = createIsolatedBackend();
   await seedCity(backend.db, 250, [PUDONG]);
 
-  expect(await countServerReads(deliverProspect)).toBeLessThanOrEqual(smallCityReadCount);
+  const largeCity = await countServerOperations(deliverProspect);
+
+  expect(largeCity.readCount).toBeLessThanOrEqual(smallCity.readCount);
 });
 
 test('infers the intent from browsing events', async () => {
