@@ -17,7 +17,9 @@ export function createSearch<Item extends object>(
   const textCache = new WeakMap<Item, string>();
 
   function getText(item: Item): string {
-    const text = textCache.get(item) ?? normalizeSearchText(getFields(item).join('\n'));
+    const cachedText = textCache.get(item);
+    if (cachedText !== undefined) return cachedText;
+    const text = normalizeSearchText(getFields(item).join('\n'));
     textCache.set(item, text);
     return text;
   }
