@@ -20,5 +20,5 @@ export function NumberField({ form, ...props }: NumberFieldProps): ReactNode {
 
 export function PriceField(props: NumberFieldProps): ReactNode {
   const { t } = useTranslation();
-  return <NumberField {...props} suffix={t(`deals.units.${props.form.priceUnit}`)} />;
+  return <NumberField {...props} suffix={t(`property.units.${props.form.priceUnit}`)} />;
 }

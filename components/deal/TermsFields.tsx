@@ -22,7 +22,7 @@ function PriceFields({ form: { control, kind, priceUnit, terms } }: { form: Term
   const { t } = useTranslation();
   const language = useLanguage();
   const hasLoan = useController({ control, name: 'hasLoan' }).field;
-  const amountProps = { control, inputMode: 'decimal', suffix: t(`deals.units.${priceUnit}`), fill: true } as const;
+  const amountProps = { control, inputMode: 'decimal', suffix: t(`property.units.${priceUnit}`), fill: true } as const;
   const depositLimit = terms && kind === 'sale' ? getLegalDepositLimit(terms.price) : Infinity;
 
   return (
@@ -84,7 +84,7 @@ function CommissionFields({ form: { control, kind, terms } }: { form: TermsForm 
         label={t(isPercent ? `deals.commissionRate.${kind}` : 'deals.commissionAmount')}
         hint={terms && isPercent ? t('deals.commissionHint', { amount: formatYuan(terms.commission) }) : undefined}
         inputMode="decimal"
-        suffix={isPercent ? '%' : t('deals.units.yuan')}
+        suffix={isPercent ? '%' : t('property.units.yuan')}
       />
     </Card>
   );

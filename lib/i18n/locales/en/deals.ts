@@ -61,10 +61,6 @@ export const deals = {
     sale: 'Deal price',
     rent: 'Monthly rent',
   },
-  units: {
-    yuan: 'yuan',
-    wan: '× 10,000',
-  },
   paymentMethods: {
     loan: 'With a loan',
     cash: 'Cash',

@@ -64,10 +64,6 @@ export const deals: Translation<typeof english> = {
     sale: '成交价',
     rent: '月租金',
   },
-  units: {
-    yuan: '元',
-    wan: '万',
-  },
   paymentMethods: {
     loan: '贷款',
     cash: '全款',
