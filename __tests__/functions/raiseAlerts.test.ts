@@ -1,4 +1,5 @@
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, getShanghaiDay } from '@/domain/time';
+import { readPagesResumably } from '@/functions/src/core/jobCursors';
 import { buildTombstone } from '@/functions/src/core/records';
 import { raiseAlerts } from '@/functions/src/statistics/raiseAlerts';
 
@@ -129,4 +130,20 @@ test('skips a deleted agent', async () => {
   await runJob();
 
   expect(await listAlerts()).toEqual([]);
+});
+
+test.each([
+  ['skips the agents that an interrupted run of the same day finished', 0, 0],
+  ['starts from the first agent on the day after an interrupted run', 1, 1],
+])('%s', async (_title, dayCount, expectedAlertCount) => {
+  const { db, clock, runJob, listAlerts } = await setUpUnviewedListing();
+  const pass = { jobName: 'raiseAlerts', day: getShanghaiDay(clock.nowMs), pageSize: 1 };
+  // This id sorts after every UUID, so the run is interrupted on the page after the agent's.
+  await db.doc('agents/z').set(buildTombstone('z'));
+  for await (const [{ id }] of readPagesResumably(db.collection('agents'), pass)) if (id === 'z') break;
+  clock.nowMs += dayCount * DAY_MS;
+
+  await runJob();
+
+  expect(await listAlerts()).toHaveLength(expectedAlertCount);
 });

@@ -41,6 +41,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'alertDigests',
   'devices',
   'invitations',
+  'jobCursors',
   'leadClaims',
   'mediaChecks',
   'phoneIndex',

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Agent } from '@/domain/agents/agent';
 import { LISTING_KINDS } from '@/domain/listings/listing';
@@ -8,10 +9,11 @@ import { getFirstMonitoredDay, listAlertConditions, SPENDING_STATUSES } from '@/
 import { QUERIES } from '@/domain/statistics/queries';
 import { getShanghaiDay, type Day } from '@/domain/time';
 
-import { processQueryResults } from '../core/batches';
+import { processPages } from '../core/batches';
 import { hashId } from '../core/hash';
+import { readPagesResumably } from '../core/jobCursors';
 import { queryDocuments, queryRecords } from '../core/queries';
-import { addTimestamp, buildDocument, buildTombstone, readDocument } from '../core/records';
+import { addTimestamp, buildDocument, buildTombstone, decodeSnapshot, readDocument } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { notifyAgent } from '../push/notifyAgent';
 import { buildAlertDigest } from './alertDigest';
@@ -84,11 +86,14 @@ function storeAlerts(
 export function raiseAlerts(dependencies: Dependencies): Promise<void> {
   const readMarket = createMarketReader(dependencies);
 
-  async function raiseAgentAlerts(agent: Agent): Promise<void> {
+  async function raiseAgentAlerts(snapshot: QueryDocumentSnapshot): Promise<void> {
+    const agent = decodeSnapshot<Agent>(snapshot);
+    if (!agent) return;
     const conditions = await readConditions(dependencies, agent, readMarket);
     const newConditions = await storeAlerts(dependencies, agent.id, conditions);
     if (newConditions.length > 0) await notifyAgent(dependencies, agent.id, buildAlertDigest(newConditions));
   }
 
-  return processQueryResults(dependencies.db.collection('agents'), raiseAgentAlerts, AGENT_PAGE_SIZE);
+  const pass = { jobName: 'raiseAlerts', day: getShanghaiDay(dependencies.getNowMs()), pageSize: AGENT_PAGE_SIZE };
+  return processPages(readPagesResumably(dependencies.db.collection('agents'), pass), raiseAgentAlerts);
 }
