@@ -120,6 +120,20 @@ test('erases a record that an in-flight handler wrote after the first run', asyn
   expect(await listRecords('clients', agent.id)).toEqual([]);
 });
 
+test('erases the other accounts while the portal does not reply for one', async () => {
+  const backend = createIsolatedBackend();
+  const agents = [await backend.seedAgent(), await backend.seedAgent(), await backend.seedAgent()];
+  const [blockedRecords] = await Promise.all(agents.map((agent) => seedFullAccount(backend, agent)));
+  for (const { id } of agents)
+    await backend.db.doc(`accountDeletions/${id}`).set({ ledgerId: `L-${id}`, requestedAt: 0 });
+  await setFault({ partner: 'portal', mode: 'unreachable', match: blockedRecords.liveSessions.id });
+
+  await resumeAccountDeletions(backend.dependencies);
+
+  const clientLists = await Promise.all(agents.map(({ id }) => backend.listRecords('clients', id)));
+  expect(clientLists.map((clients) => clients.length)).toEqual([1, 0, 0]);
+});
+
 test('deletes nothing for a wrong code', async () => {
   const { dependencies, agent, readDocument } = await setUpAccount();
   await requestDeletionCode(dependencies, {}, agent);

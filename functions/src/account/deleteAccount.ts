@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import * as logger from 'firebase-functions/logger';
-
 import type { Agent } from '@/domain/agents/agent';
 import { AppError } from '@/domain/errors';
+import { decodeRecord } from '@/domain/record';
 
 import { getPhoneIndexPath } from '../auth/signIn';
 import { redeemCode, sendCode } from '../auth/signInCodes';
@@ -12,19 +11,12 @@ import { readPages } from '../core/queries';
 import { buildTombstone, type ReadContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { assertStoreHandedOver, leaveStore } from '../stores/changeMembership';
-import { eraseAccount, type AccountDeletion } from './eraseAccount';
+import { eraseAccounts, MAX_ACCOUNTS_PER_CALL, type AccountDeletion } from './eraseAccount';
 
 async function requireAgentPhone(context: ReadContext, agentId: string): Promise<string> {
   const phone = await readPhone(context, 'agents', agentId);
   if (!phone) throw new AppError('notAllowed', `agent (${agentId}) has no verified phone`);
   return phone;
-}
-
-/** A failure is only logged, because the deletion stays on record and `resumeAccountDeletions` continues it. */
-async function tryToEraseAccount(dependencies: Dependencies, agentId: string): Promise<void> {
-  await eraseAccount(dependencies, agentId).catch((error: unknown) => {
-    logger.warn(`Erasing account ${agentId} was interrupted: ${String(error)}`);
-  });
 }
 
 export async function requestDeletionCode(dependencies: Dependencies, _input: object, agent: Agent): Promise<void> {
@@ -44,18 +36,19 @@ export async function deleteAccount(
   await redeemCode(dependencies, phone, code);
 
   await leaveStore(dependencies, { id: agentId });
-  const deletion: AccountDeletion = { ledgerId: randomUUID(), requestedAt: getNowMs() };
+  const deletion: Omit<AccountDeletion, 'id'> = { ledgerId: randomUUID(), requestedAt: getNowMs() };
   await db
     .batch()
     .set(db.doc(`agents/${agentId}`), buildTombstone(agentId))
     .delete(db.doc(getPhoneIndexPath(hashSecret, phone)))
     .create(db.doc(`accountDeletions/${agentId}`), deletion)
     .commit();
-  await tryToEraseAccount(dependencies, agentId);
+  await eraseAccounts(dependencies, [{ ...deletion, id: agentId }]);
 }
 
 export async function resumeAccountDeletions(dependencies: Dependencies): Promise<void> {
-  for await (const page of readPages(dependencies.db.collection('accountDeletions'))) {
-    for (const { id } of page) await tryToEraseAccount(dependencies, id);
+  for await (const page of readPages(dependencies.db.collection('accountDeletions'), MAX_ACCOUNTS_PER_CALL)) {
+    const deletions = page.map((snapshot) => decodeRecord<AccountDeletion>(snapshot.id, snapshot.data()));
+    await eraseAccounts(dependencies, deletions);
   }
 }

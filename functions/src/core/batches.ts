@@ -3,6 +3,10 @@ import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firest
 import { readPages } from './queries';
 import { decodeSnapshot } from './records';
 
+/** A result without fields is small, so one query feeds many batches. */
+const KEY_PAGE_SIZE = 5000;
+const WRITE_BATCH_SIZE = 200;
+
 export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
@@ -28,22 +32,23 @@ export async function processPages<Item>(
 export function processQueryResults<Item>(
   query: Query,
   processItem: (item: Item, ref: DocumentReference) => Promise<void>,
-  pageSize?: number,
 ): Promise<void> {
-  return processPages(readPages(query, pageSize), async (snapshot) => {
+  return processPages(readPages(query), async (snapshot) => {
     const item = decodeSnapshot<Item>(snapshot);
     if (item) await processItem(item, snapshot.ref);
   });
 }
 
-/** Commits one batch per page. `query` must have only equality filters, because its cursor holds no field. */
+/** Commits the writes in batches. `query` must have only equality filters, because its cursor holds no field. */
 export async function writeQueryResults(
   query: Query,
   addWrite: (batch: WriteBatch, ref: DocumentReference) => void,
 ): Promise<void> {
-  for await (const page of readPages(query.select())) {
-    const batch = query.firestore.batch();
-    for (const { ref } of page) addWrite(batch, ref);
-    await batch.commit();
+  for await (const page of readPages(query.select(), KEY_PAGE_SIZE)) {
+    for (const chunk of splitIntoChunks(page, WRITE_BATCH_SIZE)) {
+      const batch = query.firestore.batch();
+      for (const { ref } of chunk) addWrite(batch, ref);
+      await batch.commit();
+    }
   }
 }
