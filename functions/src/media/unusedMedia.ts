@@ -1,7 +1,7 @@
 import { MIRRORED_COLLECTIONS } from '@/domain/collections';
 import { QUERIES } from '@/domain/media/queries';
 import { UNUSED_MEDIA_RETENTION_MS } from '@/domain/media/retention';
-import { buildMirrorQuery } from '@/domain/query';
+import { buildMirrorQuery, type QueryDefinition } from '@/domain/query';
 import { listStrings } from '@/domain/sync/mutation';
 import { MINUTE_MS } from '@/domain/time';
 
@@ -13,13 +13,21 @@ import type { Dependencies } from '../dependencies';
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MAX_CHECKS_PER_SCAN = 500;
 const MAX_CONCURRENT_REMOVALS = 20;
+const MAX_CONCURRENT_AGENTS = 20;
+const RECORD_PAGE_SIZE = 1000;
+const USUAL_FILE_HOLDERS = ['listings', 'vrTours'] as const;
 /**
  * Every field of every collection that an agent edits is searched, so that a new media field needs no registration.
- * The usual holders of files come first, because the search stops once it has found every file.
+ * The queries of a stage run concurrently, and the second stage runs only for files that the first did not find.
  */
-const RECORD_QUERIES = [
-  ...[...new Set(['listings', 'vrTours', ...MIRRORED_COLLECTIONS] as const)].map(buildMirrorQuery),
-  QUERIES.messagesWrittenSince,
+const SEARCH_STAGES = [
+  USUAL_FILE_HOLDERS.map(buildMirrorQuery),
+  [
+    ...MIRRORED_COLLECTIONS.filter((name) => !USUAL_FILE_HOLDERS.some((holder) => holder === name)).map(
+      buildMirrorQuery,
+    ),
+    QUERIES.messagesWrittenSince,
+  ],
 ];
 
 /** A server-only document: at `checkAt`, remove `url` unless a record written since `writtenSince` contains it. */
@@ -50,12 +58,13 @@ export async function scheduleMediaChecks(
 async function findUnusedUrls({ db }: Dependencies, agentId: string, checks: MediaCheck[]): Promise<Set<string>> {
   const unusedUrls = new Set(checks.map(({ url }) => url));
   const writtenSince = new Date(Math.min(...checks.map((check) => check.writtenSince)));
-  for (const definition of RECORD_QUERIES) {
-    for await (const page of readPages(buildQuery(db, definition, [agentId, writtenSince]))) {
+  await processPages<QueryDefinition>(SEARCH_STAGES, async (definition) => {
+    if (unusedUrls.size === 0) return;
+    for await (const page of readPages(buildQuery(db, definition, [agentId, writtenSince]), RECORD_PAGE_SIZE)) {
       listStrings(page.map((document) => document.data())).forEach((text) => unusedUrls.delete(text));
-      if (unusedUrls.size === 0) return unusedUrls;
+      if (unusedUrls.size === 0) return;
     }
-  }
+  });
   return unusedUrls;
 }
 
@@ -80,7 +89,7 @@ async function runDueChecks(dependencies: Dependencies, agentId: string, nowMs: 
 
 async function* readDueAgentIds({ db }: Dependencies, nowMs: number): AsyncGenerator<string[]> {
   for await (const page of readPages(buildQuery(db, QUERIES.dueMediaChecks, [nowMs]))) {
-    yield [...new Set<string>(page.map((check) => check.get('agentId')))];
+    yield* splitIntoChunks([...new Set<string>(page.map((check) => check.get('agentId')))], MAX_CONCURRENT_AGENTS);
   }
 }
 
