@@ -80,3 +80,21 @@ export function useUnregisterDevice(): () => Promise<void> {
     await callFunction(firebase, unregisterDeviceContract, { token }, UNREGISTER_TIMEOUT_MS).catch(() => undefined);
   };
 }
+
+/**
+ * Invalidates the device token while nobody is signed in, because the server keeps it after an offline sign-out.
+ * Android's call needs the network, so it is repeated at each start and on each reconnection.
+ */
+export function useDeviceTokenRevocation(isSignedOut: boolean): void {
+  const { network, notifications } = useServices();
+  useEffect(() => {
+    if (!isSignedOut) return;
+    function revokeToken(): void {
+      notifications.revokeDeviceToken().catch(() => undefined);
+    }
+    revokeToken();
+    return network.subscribe(({ isOnline }, previous) => {
+      if (isOnline && !previous.isOnline) revokeToken();
+    });
+  }, [isSignedOut, network, notifications]);
+}

@@ -13,8 +13,6 @@ export function useSignOut(): () => Promise<void> {
     await unregisterDevice();
     await account.eraseDeviceData();
     await endAuthSession(firebase);
-    // Covers an offline sign-out, after which the server still holds the token. Android's call needs the network.
-    notifications.revokeDeviceToken().catch(() => undefined);
     // Erasing drafts changes the agenda, which schedules reminders again until the session has ended.
     await notifications.setReminders([]);
   };

@@ -130,6 +130,26 @@ describe('settings', () => {
     expect(await listStoredKeys(agent.id)).toEqual([]);
   });
 
+  test('revokes the device token on the reconnection after an offline sign-out and a restart', async () => {
+    const { device, setOnline } = await launchAsNewAgent('/settings');
+    await screen.findByText('Sign out');
+    const revokeDeviceToken = jest.spyOn(device.notifications, 'revokeDeviceToken');
+    revokeDeviceToken.mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+    const { deviceToken } = device.notifications.state;
+    setOnline(false);
+    await pressControl('Sign out');
+    await screen.findByText('Sign out?');
+    await pressControl('Sign out');
+    await screen.findByText('Sign in with your phone');
+    await launchApp({ device });
+    await screen.findByText('Sign in with your phone');
+    revokeDeviceToken.mockRestore();
+
+    await setOnline(true);
+
+    expect(device.notifications.state.deviceToken).not.toBe(deviceToken);
+  });
+
   test('warns of unsent drafts before sign-out', async () => {
     const { setOnline } = await launchAsNewAgent('/me');
     await screen.findByText('Up to date');

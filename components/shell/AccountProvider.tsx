@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import { useDeviceTokenRevocation } from '@/hooks/usePushNotifications';
 import { endAuthSession, watchUid } from '@/lib/api/auth';
 import { i18n } from '@/lib/i18n';
 import { useServices } from '@/lib/services/context';
@@ -19,6 +20,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   const services = useServices();
   const [queryClient] = useState(createQueryClient);
   const [account, setAccount] = useState<Account | null>();
+  useDeviceTokenRevocation(account === null);
 
   useEffect(() => {
     const dependencies = { ...services, keyValueStorage: AsyncStorage, generateId: randomUUID };
