@@ -1,15 +1,17 @@
 import { HEARTBEAT_TIMEOUT_MS } from '@/domain/studio/liveSession';
 import { MINUTE_MS } from '@/domain/time';
+import { syncToPortal } from '@/functions/src/portal/portalSync';
 import {
   createLiveIngest,
   endLiveSession,
   expireLiveSessions,
   recordLiveHeartbeat,
 } from '@/functions/src/studio/liveSessions';
+import { livePortalTarget } from '@/functions/src/studio/portalTargets';
 
 import { createIsolatedBackend } from '../support/backend';
 import { buildListing, NOW_MS } from '../support/builders';
-import { postWebhook, setFault } from '../support/sandbox';
+import { listPartnerRequests, postWebhook, setFault } from '../support/sandbox';
 import { buildAudienceBody, buildLiveSession } from '../support/studioBuilders';
 
 const LIVE_STATE = { status: 'live', channel: 'channel-1', startedAt: NOW_MS - MINUTE_MS, heartbeatAt: NOW_MS };
@@ -47,6 +49,17 @@ test.each([
   await setFault({ partner: 'portal', mode, match: sessionId });
 
   await expect(callHandler(createLiveIngest)).rejects.toMatchObject({ code });
+});
+
+test("omits another agent's listing from the session that it sends to the portal", async () => {
+  const { db, dependencies, listing, seedRecord, sessionId } = await setUpSession();
+  const foreignListing = await seedRecord('listings', buildListing({ agentId: 'other-agent' }));
+  const ref = db.doc(`liveSessions/${sessionId}`);
+  await ref.update({ listingIds: [foreignListing.id, listing.id] });
+
+  await syncToPortal(dependencies, livePortalTarget, ref);
+
+  expect(await listPartnerRequests(sessionId)).toMatchObject([{ body: { listingIds: [listing.id] } }]);
 });
 
 test('refuses an ingest when no listing of the session is published', async () => {

@@ -9,7 +9,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { processQueryResults } from '../core/batches';
 import { hashId } from '../core/hash';
 import { buildQuery } from '../core/queries';
-import { addTimestamp, decodeSnapshot, readDocument } from '../core/records';
+import { addTimestamp, decodeSnapshot, readDocument, type ReadContext } from '../core/records';
 import type { Dependencies } from '../dependencies';
 import { PartnerError, type PartnerClient } from '../partners/client';
 
@@ -22,7 +22,11 @@ export interface PortalTarget<Collection extends SyncedCollection, Payload, Repl
   collection: Collection;
   /** Returns the state that the portal should hold, or null while the record is none of its business. */
   buildPayload(record: RecordTypes[Collection]): Payload | null;
-  sendPayload(portal: PartnerClient, request: { recordId: string; payload: Payload; version: number }): Promise<Reply>;
+  sendPayload(
+    portal: PartnerClient,
+    request: { recordId: string; payload: Payload; version: number },
+    context: ReadContext,
+  ): Promise<Reply>;
   /** Returns the fields to write after a success. `currentRecord` can be newer than the one that was sent. */
   getSuccessChanges?(currentRecord: RecordTypes[Collection], reply: Reply): Partial<RecordTypes[Collection]>;
 }
@@ -77,7 +81,7 @@ export async function syncToPortal<Collection extends SyncedCollection, Payload,
   try {
     result = {
       failure: null,
-      reply: await target.sendPayload(partners.portal, { recordId: ref.id, payload, version }),
+      reply: await target.sendPayload(partners.portal, { recordId: ref.id, payload, version }, { db }),
     };
   } catch (error) {
     if (!(error instanceof PartnerError)) throw error;

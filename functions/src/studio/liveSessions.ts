@@ -1,5 +1,6 @@
 import type { Agent } from '@/domain/agents/agent';
 import { AppError } from '@/domain/errors';
+import type { Listing } from '@/domain/listings/listing';
 import type { LiveIngest, SessionInput } from '@/domain/studio/contracts';
 import { getAudienceChanges, type AudienceReport } from '@/domain/studio/liveAudience';
 import {
@@ -29,16 +30,25 @@ async function requireOpenSession(context: ReadContext, sessionId: string, agent
   return session;
 }
 
+/** Rules verify only `shownListingId`, because they allow too few reads to verify all of `listingIds`. */
+export async function listOwnListings(
+  context: ReadContext,
+  { agentId, listingIds }: Pick<LiveSession, 'agentId' | 'listingIds'>,
+): Promise<Listing[]> {
+  const listings = await Promise.all(listingIds.map((id) => readRecord(context, 'listings', id)));
+  return listings.filter((listing): listing is Listing => listing?.agentId === agentId);
+}
+
 async function assertCanStart(context: ReadContext, session: LiveSession, nowMs: number): Promise<void> {
   const liveSessions = await queryRecords(context, QUERIES.sessionsOfAgentByStatus, [session.agentId, 'live']);
   const otherSession = liveSessions.find((candidate) => !hasHeartbeatExpired(candidate, nowMs));
   if (otherSession) throw new AppError('alreadyLive', `session (${otherSession.id}) of the caller is still live`);
 
-  const listings = await Promise.all(session.listingIds.map((id) => readRecord(context, 'listings', id)));
-  if (!listings.every((listing) => listing?.agentId === session.agentId)) {
+  const listings = await listOwnListings(context, session);
+  if (listings.length < session.listingIds.length) {
     throw new AppError('notFound', `listingIds (${session.listingIds.join()}) must all belong to the caller`);
   }
-  if (!listings.some((listing) => listing?.status === 'published')) {
+  if (!listings.some((listing) => listing.status === 'published')) {
     throw new AppError('liveNeedsListing', `session (${session.id}) has no published listing`);
   }
 }

@@ -2,6 +2,7 @@ import type { TourContent } from '@/domain/studio/vrTour';
 
 import { putLiveSession, putTour, type PortalLiveSession } from '../partners/portalStudio';
 import type { PortalTarget } from '../portal/portalSync';
+import { listOwnListings } from './liveSessions';
 
 /** The portal shows a tour only through the `vrTourId` of a published listing, so a tour needs no withdrawal. */
 export const tourPortalTarget: PortalTarget<'vrTours', TourContent & { listingId: string }, unknown> = {
@@ -16,5 +17,8 @@ export const livePortalTarget: PortalTarget<'liveSessions', PortalLiveSession, u
   buildPayload({ agentId, status, title, listingIds, shownListingId, scheduledAt }) {
     return { agentId, status, title, listingIds, shownListingId, scheduledAt };
   },
-  sendPayload: (portal, { recordId, payload, version }) => putLiveSession(portal, recordId, { ...payload, version }),
+  async sendPayload(portal, { recordId, payload, version }, context) {
+    const listingIds = (await listOwnListings(context, payload)).map(({ id }) => id);
+    return putLiveSession(portal, recordId, { ...payload, listingIds, version });
+  },
 };
