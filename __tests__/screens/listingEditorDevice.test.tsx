@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
 import { convertDeviceFix } from '@/domain/listings/location';
@@ -14,7 +14,7 @@ import {
   openNewListing,
   waitForSavedListing,
 } from '../support/listingEditor';
-import { useCameraPermissions } from '../support/mocks/camera';
+import { takePictureAsync, useCameraPermissions } from '../support/mocks/camera';
 import { launchImageLibraryAsync, selectGalleryFiles } from '../support/mocks/imagePicker';
 
 jest.mock('expo-location', () => ({
@@ -38,6 +38,17 @@ describe('photos', () => {
     await pressControl('Done');
 
     expect(await findPhoto(2, 'Uploaded')).toBeOnTheScreen();
+  });
+
+  test("keeps the camera open on Android's back button during a shot", async () => {
+    takePictureAsync.mockReturnValueOnce(new Promise(() => undefined));
+    await openNewListing();
+    await pressControl('Camera');
+    await pressControl('Take photo');
+
+    fireEvent(screen.getByTestId('camera'), 'requestClose');
+
+    expect(screen.getByTestId('camera')).toBeOnTheScreen();
   });
 
   test('offers the gallery when the camera is denied', async () => {

@@ -47,6 +47,15 @@ test('uploads a recording and its cover to the chosen listing', async () => {
   expect(await listUploadedFiles(listing.agentId)).toHaveLength(2);
 });
 
+test('asks before leaving while a finished recording is being read', async () => {
+  await chooseVideoSource('Record a video', { sampleVideo: () => new Promise(() => undefined) });
+  await recordClip();
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('returns to the camera on Retake', async () => {
   await chooseVideoSource('Record a video');
   await recordClip();

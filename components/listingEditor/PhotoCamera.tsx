@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { CameraView } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { StatusBar } from 'expo-status-bar';
@@ -23,6 +23,8 @@ import { StateMessage } from '../ui/StateMessage';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const CAPTURE_MUTATION_KEY = ['photoCapture'];
+
 interface PhotoCameraProps {
   photos: ListingPhoto[];
   onCapture: (uri: string) => Promise<void>;
@@ -44,7 +46,7 @@ function Viewfinder({
   const lastPhoto = photos.at(-1);
   const isFull = photos.length >= MAX_PHOTO_COUNT;
   const capture = useMutation({
-    networkMode: 'always',
+    mutationKey: CAPTURE_MUTATION_KEY,
     async mutationFn() {
       playSelectionHaptic();
       const picture = await cameraRef.current?.takePictureAsync();
@@ -92,7 +94,6 @@ function Viewfinder({
           <View style={styles.shutter} />
         </Touchable>
         <Row fill justify="flex-end">
-          {/* Unmounting the camera cancels a shot that is being taken. */}
           <Button size="small" label={t('common.done')} disabled={capture.isPending} onPress={onClose} />
         </Row>
       </Row>
@@ -108,9 +109,15 @@ export function PhotoCamera(props: PhotoCameraProps): ReactNode {
   const access = useCaptureAccess({ needsMicrophone: false });
   const [hasMountError, setHasMountError] = useState(false);
   const isBlocked = access === 'denied' || hasMountError;
+  const isCapturing = useIsMutating({ mutationKey: CAPTURE_MUTATION_KEY }) > 0;
+
+  /** Unmounting the camera cancels a shot that is being taken, so Android's back button waits like Close and Done. */
+  function closeUnlessCapturing(): void {
+    if (!isCapturing) props.onClose();
+  }
 
   return (
-    <Modal animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={props.onClose}>
+    <Modal animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={closeUnlessCapturing}>
       <Column
         fill
         justify="space-between"

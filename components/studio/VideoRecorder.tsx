@@ -55,7 +55,6 @@ function Viewfinder({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [startedAt, setStartedAt] = useState<number | null>(null);
   const isRecording = startedAt !== null;
-  useDiscardGuard(isRecording);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const { runAction: startRecording, isPending } = useAction(async () => {
@@ -65,6 +64,8 @@ function Viewfinder({
     // Leaving the screen also ends the recording, and then the file is discarded.
     if (file && cameraRef.current) await onRecorded(file);
   });
+  // Covers the time after the stop too, while the clip is being read.
+  useDiscardGuard(isPending);
 
   const topBar = (
     <>

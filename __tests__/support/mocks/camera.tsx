@@ -13,6 +13,8 @@ function buildPermissionResult(permission = GRANTED) {
 export const useCameraPermissions = jest.fn(() => buildPermissionResult());
 export const useMicrophonePermissions = jest.fn(() => buildPermissionResult());
 
+export const takePictureAsync = jest.fn(async () => getDemoAsset('living-room-1.jpg'));
+
 export function denyPermission(permissionHook: typeof useCameraPermissions) {
   permissionHook.mockReturnValue(buildPermissionResult(DENIED));
 }
@@ -29,7 +31,7 @@ export function CameraView({ ref, ...props }) {
   useImperativeHandle(ref, () => {
     let finishRecording;
     return {
-      takePictureAsync: async () => getDemoAsset('living-room-1.jpg'),
+      takePictureAsync,
       recordAsync: () => new Promise((resolve) => (finishRecording = resolve)),
       stopRecording: () => finishRecording?.(getDemoAsset('walkthrough.mp4')),
     };
