@@ -1,10 +1,14 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { NativeDateTimePicker } from '@/components/native/NativeDateTimePicker';
+import { Photo } from '@/components/ui/Photo';
 import { DAY_MS } from '@/domain/time';
+import { ServicesContext } from '@/lib/services/context';
+import { deviceFiles } from '@/lib/services/deviceFiles';
 import { createNotifications } from '@/lib/services/notifications';
 
 import { KitProviders } from '../support/KitProviders';
@@ -21,6 +25,28 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+
+jest.mock('expo-file-system', () => ({
+  Paths: {
+    document: { name: 'Documents', uri: 'file:///Application/NEW/Documents/' },
+    basename: (uri) => uri.split('/').at(-1),
+  },
+  File: jest.fn((directory, fileName) => ({ uri: directory.uri + fileName })),
+}));
+
+test.each([
+  ['file:///Application/OLD/Documents/a.jpg', 'file:///Application/NEW/Documents/a.jpg'],
+  ['file:///Application/NEW/Library/Caches/a.jpg', 'file:///Application/NEW/Library/Caches/a.jpg'],
+  ['https://media.example.com/Documents/a.jpg', 'https://media.example.com/Documents/a.jpg'],
+])('after iOS has moved the container, the photo %s loads from %s', (uri, expectedSource) => {
+  render(
+    <ServicesContext value={{ deviceFiles }}>
+      <Photo uri={uri} />
+    </ServicesContext>,
+  );
+
+  expect(screen.UNSAFE_getByType(Image).props.source).toBe(expectedSource);
+});
 
 describe('notifications', () => {
   test.each([

@@ -33,6 +33,7 @@ const deviceFiles = {
     const uri = copyToDevice(temporaryUri, `${randomUUID()}.${extension}`);
     return { uri, sizeBytes: statSync(getFilePath(uri)).size };
   },
+  resolveUri: (uri: string) => uri,
   removeFile: async (uri: string) => rmSync(path.join(filesDirectory, path.basename(uri)), { force: true }),
   async readBase64(uri: string) {
     const bytes = uri.startsWith('http')

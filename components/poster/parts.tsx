@@ -6,6 +6,7 @@ import { StyleSheet, View, type StyleProp } from 'react-native';
 import { palettes, radius, spacing } from '@/constants/tokens';
 import type { PosterContent } from '@/lib/format/poster';
 import { joinFacts } from '@/lib/format/text';
+import { useServices } from '@/lib/services/context';
 
 import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Layout';
@@ -39,10 +40,11 @@ export function PosterPhoto({
   style: StyleProp<ImageStyle>;
 }): ReactNode {
   const { t } = useTranslation();
+  const { deviceFiles } = useServices();
   return (
     <Image
       key={url}
-      source={url}
+      source={deviceFiles.resolveUri(url)}
       accessibilityLabel={t('poster.photo')}
       contentFit="cover"
       style={style}

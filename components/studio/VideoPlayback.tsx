@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radius } from '@/constants/tokens';
+import { useServices } from '@/lib/services/context';
 import { createStyles } from '@/lib/theme';
 
 import { MediaError, MediaSpinner } from './MediaScreen';
@@ -13,11 +14,12 @@ import { MediaError, MediaSpinner } from './MediaScreen';
 export function VideoPlayback({ uri }: { uri: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const player = useVideoPlayer(uri, (newPlayer) => newPlayer.play());
+  const source = useServices().deviceFiles.resolveUri(uri);
+  const player = useVideoPlayer(source, (newPlayer) => newPlayer.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
   async function reloadVideo(): Promise<void> {
-    await player.replaceAsync(uri);
+    await player.replaceAsync(source);
     player.play();
   }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius } from '@/constants/tokens';
+import { useServices } from '@/lib/services/context';
 import { createStyles } from '@/lib/theme';
 
 import { Icon } from './Icon';
@@ -18,11 +19,18 @@ interface PhotoProps {
 /** A cropped picture over a placeholder, which shows while it loads and when it is missing. */
 export function Photo({ uri, style, children }: PhotoProps): ReactNode {
   const styles = useStyles();
+  const { deviceFiles } = useServices();
   return (
     <View style={[styles.frame, style]}>
       <Icon name="image" color="tertiary" />
       {uri !== null && (
-        <Image source={uri} recyclingKey={uri} contentFit="cover" transition={120} style={StyleSheet.absoluteFill} />
+        <Image
+          source={deviceFiles.resolveUri(uri)}
+          recyclingKey={uri}
+          contentFit="cover"
+          transition={120}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {children}
     </View>

@@ -5,6 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useServices } from '@/lib/services/context';
+
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
@@ -20,6 +22,7 @@ interface ZoomableImageProps {
 type Transform = { scale: number; x: number; y: number };
 
 export function ZoomableImage({ uri, width, height, isZoomed, onZoomChange }: ZoomableImageProps): ReactNode {
+  const { deviceFiles } = useServices();
   const [aspectRatio, setAspectRatio] = useState(width / height);
   const transform = useSharedValue<Transform>({ scale: 1, x: 0, y: 0 });
   const imageWidth = Math.min(width, height * aspectRatio);
@@ -72,7 +75,7 @@ export function ZoomableImage({ uri, width, height, isZoomed, onZoomChange }: Zo
       <View collapsable={false} style={{ width, height, overflow: 'hidden' }}>
         <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
           <Image
-            source={uri}
+            source={deviceFiles.resolveUri(uri)}
             contentFit="contain"
             style={StyleSheet.absoluteFill}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}

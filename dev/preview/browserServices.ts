@@ -23,6 +23,7 @@ const browserFiles: DeviceFiles = {
     const blob = await readBlob(temporaryUri);
     return { uri: URL.createObjectURL(blob), sizeBytes: blob.size };
   },
+  resolveUri: (uri) => uri,
   removeFile: async (uri) => URL.revokeObjectURL(uri),
   async readBase64(uri) {
     const reader = new FileReader();

@@ -8,18 +8,24 @@ export function getKeptFile(uri: string): File {
   return new File(Paths.document, Paths.basename(uri));
 }
 
+function resolveUri(uri: string): string {
+  const isKeptFile = uri.startsWith('file:') && uri.split('/').at(-2) === Paths.document.name;
+  return isKeptFile ? getKeptFile(uri).uri : uri;
+}
+
 export const deviceFiles: DeviceFiles = {
   async keepFile(temporaryUri, extension) {
     const file = new File(Paths.document, `${randomUUID()}.${extension}`);
     await new File(temporaryUri).move(file);
     return { uri: file.uri, sizeBytes: file.size };
   },
+  resolveUri,
   async removeFile(uri) {
     const file = getKeptFile(uri);
     if (file.exists) file.delete();
   },
   async readBase64(uri) {
-    if (!uri.startsWith('http')) return new File(uri).base64();
+    if (!uri.startsWith('http')) return new File(resolveUri(uri)).base64();
     // A stored file never changes. It gets its cache name only once it is complete.
     const cachedFile = new File(Paths.cache, Paths.basename(uri));
     if (!cachedFile.exists) {

@@ -18,6 +18,8 @@ export interface SecureStore {
 export interface DeviceFiles {
   /** Moves a picked or recorded file out of the cache, which the system may clear, and returns its lasting address. */
   keepFile(temporaryUri: string, extension: string): Promise<{ uri: string; sizeBytes: number }>;
+  /** Returns the current address of a kept file, which changes when iOS updates the app. Other addresses are unchanged. */
+  resolveUri(uri: string): string;
   removeFile(uri: string): Promise<void>;
   /** Reads a device file or an https URL. */
   readBase64(uri: string): Promise<string>;
