@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
 import { seedAdvertiser } from '../support/promotionBackend';
 import { setFault } from '../support/sandbox';
+import { waitForStoredText } from '../support/storedText';
 import { waitUntil } from '../support/waitUntil';
 
 /** No test starts a promotion here, so the sandbox's tenth-highest bid stays ¥1.80. */
@@ -29,6 +30,21 @@ test('changes the rank band with the bid', async () => {
 
   await pressControl('Bid ¥1.90');
   expect(await screen.findByText('Top 10')).toBeVisible();
+});
+
+test('keeps a focused bid when the suggested bid arrives', async () => {
+  const { agentId, setupUrl } = await seedAdvertiser(backend, { district: JINSHAN });
+  const { device, setOnline } = await launchApp({ agentId });
+  await waitForStoredText(agentId, 'mirror/listings/checkpoint');
+  await waitForStoredText(agentId, 'mirror/promotions/checkpoint');
+  await setOnline(false);
+  await launchApp({ agentId, device, url: setupUrl });
+  fireEvent(await screen.findByLabelText('Bid per click'), 'focus');
+
+  await setOnline(true);
+
+  await screen.findByText('Not top 10');
+  expect(screen.getByLabelText('Bid per click')).toHaveDisplayValue('0.50');
 });
 
 test('shows the ordering weight of a rental and what would raise it', async () => {

@@ -37,7 +37,7 @@ function OrderingWeightNotice({ listing, bidFen }: { listing: Listing; bidFen: n
 
 export function BidCard({ listing, form }: { listing: Listing; form: TermsForm }): ReactNode {
   const { t } = useTranslation();
-  const { control, bidFen, setField } = form;
+  const { control, bidFen, setField, lockField } = form;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -73,6 +73,7 @@ export function BidCard({ listing, form }: { listing: Listing; form: TermsForm }
                 allowFontScaling={false}
                 value={value}
                 onChangeText={onChange}
+                onFocus={() => lockField('bidPerClickFen')}
                 onBlur={onBlur}
                 style={styles.input}
               />

@@ -22,7 +22,7 @@ type BudgetChoice = number | 'custom';
 export function BudgetCard({ form }: { form: TermsForm }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { control, bidFen, budgetFen = 0, endDate, setField } = form;
+  const { control, bidFen, budgetFen = 0, endDate, setField, lockField } = form;
   const { errors } = useFormState({ control });
   const [isCustomChosen, setIsCustomChosen] = useState(false);
   const isCustom = isCustomChosen || !BUDGET_PRESETS_FEN.includes(budgetFen);
@@ -35,6 +35,12 @@ export function BudgetCard({ form }: { form: TermsForm }): ReactNode {
   function chooseBudget(choice: BudgetChoice): void {
     setIsCustomChosen(choice === 'custom');
     if (choice !== 'custom') setField('dailyBudgetFen', formatFenInput(choice));
+  }
+
+  function startCustomBudget(): void {
+    // Keeps the field mounted when the typed text passes through a preset, as 200 does through 20.
+    setIsCustomChosen(true);
+    lockField('dailyBudgetFen');
   }
 
   return (
@@ -59,8 +65,7 @@ export function BudgetCard({ form }: { form: TermsForm }): ReactNode {
           inputMode="decimal"
           selectTextOnFocus
           autoFocus={isCustomChosen}
-          // Keeps the field mounted when the typed text passes through a preset, as 200 does through 20.
-          onFocus={() => setIsCustomChosen(true)}
+          onFocus={startCustomBudget}
         />
       ) : (
         <FieldError message={translateFieldError(t, errors.dailyBudgetFen)} />

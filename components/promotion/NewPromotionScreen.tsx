@@ -44,7 +44,7 @@ export function NewPromotionScreen({ listing }: { listing: Listing }): ReactNode
     await offerPushPermission();
   }
 
-  const isAwaitingSuggestedBid = threshold.status === 'loading' && !form.isBidEdited;
+  const isAwaitingSuggestedBid = threshold.status === 'loading' && !form.isBidChosen;
   const needsTopUp = balanceFen !== undefined && balanceFen < (form.bidFen ?? 0);
   const action = needsTopUp
     ? { label: t('promotions.topUpToStart'), onPress: openTopUp }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { PromotionTerms } from '@/domain/promotions/promotion';
@@ -11,17 +12,22 @@ export interface TermsForm extends Pick<Form, 'control' | 'handleSubmit'> {
   bidFen: number | undefined;
   budgetFen: number | undefined;
   endDate: string;
-  isBidEdited: boolean;
+  /** True once the agent has focused or changed the bid. */
+  isBidChosen: boolean;
   hasChanges: boolean;
   setField: (name: keyof TermsFormValues, text: string) => void;
+  /** Stops a field from following `initialTerms`. Call it on focus. */
+  lockField: (name: keyof TermsFormValues) => void;
 }
 
-/** When `initialTerms` changes, the fields that the agent has not edited follow it. */
+/** When `initialTerms` changes, the fields that the agent has neither focused nor edited follow it. */
 export function useTermsForm(initialTerms: PromotionTerms): TermsForm {
+  const initialValues = toTermsFormValues(initialTerms);
+  const [lockedValues, setLockedValues] = useState<Partial<TermsFormValues>>({});
   const { control, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(termsFormSchema),
     mode: 'onTouched',
-    values: toTermsFormValues(initialTerms),
+    values: { ...initialValues, ...lockedValues },
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = useFormState({ control });
@@ -35,11 +41,12 @@ export function useTermsForm(initialTerms: PromotionTerms): TermsForm {
     bidFen,
     budgetFen,
     endDate,
-    isBidEdited: Boolean(dirtyFields.bidPerClickFen),
+    isBidChosen: Boolean(dirtyFields.bidPerClickFen) || 'bidPerClickFen' in lockedValues,
     hasChanges:
       bidFen !== initialTerms.bidPerClickFen ||
       budgetFen !== initialTerms.dailyBudgetFen ||
       endDate !== initialTerms.endDate,
+    lockField: (name) => setLockedValues((values) => ({ [name]: initialValues[name], ...values })),
     setField(name, text) {
       setValue(name, text, { shouldDirty: true });
       // The budget's validity depends on the bid, so every field is validated.
