@@ -31,11 +31,17 @@ function replaceNumerals(text: string): string {
   );
 }
 
+/** `getReplacement` receives each number in its normalized form and as it was written. */
+export function replacePhonesInText(text: string, getReplacement: (phone: string, match: string) => string): string {
+  return text.replace(PHONE_PATTERN, (match) => {
+    const phone = normalizePhone(replaceNumerals(match));
+    return isPlausiblePhone(phone) ? getReplacement(phone, match) : match;
+  });
+}
+
 export function maskPhonesInText(rawText: string): MaskedText {
   const phones: string[] = [];
-  const text = rawText.replace(PHONE_PATTERN, (match) => {
-    const phone = normalizePhone(replaceNumerals(match));
-    if (!isPlausiblePhone(phone)) return match;
+  const text = replacePhonesInText(rawText, (phone) => {
     phones.push(phone);
     return maskPhone(phone);
   });

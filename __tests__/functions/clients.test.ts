@@ -131,6 +131,24 @@ test('deleting a client keeps the deal without its clientId', async () => {
   expect(await backend.listRecords('deals', agent.id)).toMatchObject([{ clientId: null, price: 9_000_000 }]);
 });
 
+test.each([
+  ['周先生', '周先生 139 0000 4821 周五签约，银行 13800138000', '** ** 周五签约，银行 13800138000'],
+  ['Li', 'Listing keys go to li', 'Listing keys go to **'],
+  ['A. Wu (VIP)', 'Call A. Wu (VIP)', 'Call **'],
+  ['周', '周五签约', '周五签约'],
+])("deleting the client %s turns the deal's text %j into %j", async (name, text, expectedText) => {
+  const { agent, clientId, references, setPhone } = await setUpClient({ name });
+  await setPhone('13900004821');
+  const checklist = [{ stage: 'deposit', item: text, isCustom: true, done: false, doneAt: null }];
+  await backend.seedRecord('deals', buildDeal({ ...references, notes: text, cancelReason: text, checklist }));
+
+  await deleteClient(dependencies, { clientId }, agent);
+
+  expect(await backend.listRecords('deals', agent.id)).toMatchObject([
+    { notes: expectedText, cancelReason: expectedText, checklist: [{ item: expectedText }] },
+  ]);
+});
+
 test('finishes a deletion that was interrupted after the tombstone', async () => {
   const { agent, clientId, references } = await setUpClient();
   await backend.seedRecord('viewings', buildViewing(references));

@@ -3,14 +3,23 @@ import type { CallableInput } from '@/domain/callable';
 import type { Client } from '@/domain/clients/client';
 import type { deleteClientContract } from '@/domain/clients/contracts';
 import { QUERIES } from '@/domain/clients/queries';
+import { redactDealTexts } from '@/domain/deals/anonymize';
+import type { Deal } from '@/domain/deals/deal';
 import { AppError } from '@/domain/errors';
 
 import { deleteClientChats } from '../chats/deleteClientChats';
-import { getPhonePath } from '../contacts/phones';
-import { writeQueryResults } from '../core/batches';
+import { getPhonePath, readPhone } from '../contacts/phones';
+import { processQueryResults, writeQueryResults } from '../core/batches';
 import { buildQuery } from '../core/queries';
-import { addTimestamp, buildTombstone, decodeSnapshot } from '../core/records';
+import { addTimestamp, buildTombstone, decodeSnapshot, modifyRecord } from '../core/records';
 import type { Dependencies } from '../dependencies';
+
+async function redactDeals({ db }: Dependencies, { id: clientId, agentId, name }: Client): Promise<void> {
+  const phone = await readPhone({ db }, 'clients', clientId);
+  await processQueryResults<Deal>(buildQuery(db, QUERIES.dealsOfClient, [agentId, clientId]), ({ id }) =>
+    modifyRecord(db, 'deals', id, (deal) => redactDealTexts(deal, { name, phone })),
+  );
+}
 
 /** A repeated call finishes an interrupted one. */
 export async function deleteClient(
@@ -26,6 +35,7 @@ export async function deleteClient(
   const tombstone = buildTombstone(agent.id);
   if (client) {
     await deleteClientChats(dependencies, client);
+    await redactDeals(dependencies, client);
     // Once the client is a tombstone, the rules refuse new records that refer to it.
     await db
       .batch()
