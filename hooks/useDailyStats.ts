@@ -3,11 +3,12 @@ import { useEffect } from 'react';
 
 import type { DailyStats } from '@/domain/statistics/counters';
 import { QUERIES } from '@/domain/statistics/queries';
-import { addDays, getDayStartMs, HOUR_MS } from '@/domain/time';
+import { addDays, getDayStartMs, getShanghaiDay, HOUR_MS, type Day } from '@/domain/time';
 import { fetchDocuments, watchDocuments } from '@/lib/api/queries';
 import { useServices } from '@/lib/services/context';
 import { OWN_SCOPE, type Scope } from '@/lib/sync/storeMembers';
 
+import { useIsOnline } from './useConnection';
 import { useToday } from './useNow';
 import { useQueryResource } from './useQueryResource';
 import type { Resource } from './useRecords';
@@ -16,29 +17,42 @@ import { useScopedQueryMeta } from './useScopedQueries';
 
 const definition = QUERIES.dailyStatsSince;
 
-/** Returns the documents of the last `dayCount` days; a day without events has none. Today's document is live. */
-export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): Resource<DailyStats[]> {
+interface DailyStatsResource extends Resource<DailyStats[]> {
+  /** Today, or the day of the last fetch while the later days are unknown. */
+  lastDay: Day;
+}
+
+/** Returns the documents of the `dayCount` days up to `lastDay`; a day without events has none. Today's is live. */
+export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): DailyStatsResource {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
   const agentIds = useScopeAgentIds(scope);
   const meta = useScopedQueryMeta(agentIds);
   const today = useToday();
-  const firstDay = addDays(today, 1 - dayCount);
+  const isOnline = useIsOnline();
 
-  const resource = useQueryResource(
-    useQuery<DailyStats[]>({
-      queryKey: ['dailyStats', agentIds, dayCount],
-      meta,
-      staleTime: (query) => (query.state.dataUpdatedAt < getDayStartMs(today) ? 0 : HOUR_MS),
-      async queryFn() {
-        const requests = agentIds.map((agentId) =>
-          fetchDocuments<DailyStats>(firebase, { definition, values: [agentId, firstDay] }),
-        );
-        return (await Promise.all(requests)).flat();
-      },
-    }),
-  );
+  const query = useQuery<DailyStats[]>({
+    queryKey: ['dailyStats', agentIds, dayCount],
+    meta,
+    staleTime: ({ state }) => (state.dataUpdatedAt < getDayStartMs(today) ? 0 : HOUR_MS),
+    async queryFn() {
+      const requests = agentIds.map((agentId) =>
+        fetchDocuments<DailyStats>(firebase, { definition, values: [agentId, addDays(today, 1 - dayCount)] }),
+      );
+      return (await Promise.all(requests)).flat();
+    },
+  });
+  const resource = useQueryResource(query);
   const isReady = resource.status === 'ready';
+  const isOutdated = isReady && query.dataUpdatedAt < getDayStartMs(today);
+  const lastDay = isOutdated ? getShanghaiDay(query.dataUpdatedAt) : today;
+  const firstDay = addDays(lastDay, 1 - dayCount);
+  const { refetch } = query;
+
+  // A query that becomes stale at midnight is not fetched again while its screen stays mounted.
+  useEffect(() => {
+    if (isOutdated && isOnline) void refetch({ cancelRefetch: false });
+  }, [isOutdated, isOnline, refetch]);
 
   useEffect(() => {
     if (!isReady) return;
@@ -59,5 +73,12 @@ export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): Resou
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [firebase, queryClient, agentIds, dayCount, today, isReady]);
 
-  return { ...resource, data: resource.data?.filter(({ day }) => day >= firstDay) ?? [] };
+  return { ...resource, lastDay, data: resource.data?.filter(({ day }) => day >= firstDay && day <= lastDay) ?? [] };
+}
+
+/** Returns the agent's documents of the `dayCount` days up to today, or undefined while one of those days is unknown. */
+export function useCurrentDailyStats(dayCount: number): DailyStats[] | undefined {
+  const today = useToday();
+  const { data, status, lastDay } = useDailyStats(dayCount);
+  return status === 'ready' && lastDay === today ? data : undefined;
 }

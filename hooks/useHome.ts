@@ -9,7 +9,7 @@ import { getShanghaiDay } from '@/domain/time';
 
 import { useAccount } from './useAccount';
 import { useUnreadChatCount } from './useChats';
-import { useDailyStats } from './useDailyStats';
+import { useCurrentDailyStats } from './useDailyStats';
 import { useNewLeads } from './useLeads';
 import { useListings } from './useListings';
 import { useToday } from './useNow';
@@ -23,13 +23,13 @@ export function useTodayFigures(): TodayFigures {
   const today = useToday();
   const leads = useNewLeads();
   const unreadChats = useUnreadChatCount();
-  const stats = useDailyStats(1);
+  const stats = useCurrentDailyStats(1);
   const wallet = useRecord('wallets', useAccount().agentId);
   const todaysLeads = leads.data.filter(({ pushedAt }) => getShanghaiDay(pushedAt) === today);
   return {
     newLeadCount: leads.status === 'ready' ? todaysLeads.length : null,
     unreadChatCount: unreadChats.status === 'ready' ? unreadChats.data : null,
-    spendFen: stats.status === 'ready' ? sumCounters(stats.data).spendFen : null,
+    spendFen: stats ? sumCounters(stats).spendFen : null,
     balanceFen: wallet.data?.balanceFen ?? null,
   };
 }

@@ -12,7 +12,7 @@ import { PERSISTED_QUERY } from '@/lib/stores/queryCache';
 
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useConnection';
-import { useDailyStats } from './useDailyStats';
+import { useCurrentDailyStats } from './useDailyStats';
 import { useToday } from './useNow';
 import { usePromotions } from './usePromotions';
 import { useQueryResource } from './useQueryResource';
@@ -31,10 +31,10 @@ export function useBalanceFen(): number | undefined {
   return useRecord('wallets', useAccount().agentId).data?.balanceFen;
 }
 
-/** Returns the daily statistics from the first day of the month to today. */
-export function useMonthStats(): Resource<DailyStats[]> {
+/** Returns the daily statistics from the first day of the month to today, or undefined while they are unknown. */
+export function useMonthStats(): DailyStats[] | undefined {
   const dayOfMonth = Number(useToday().slice(-2));
-  return useDailyStats(dayOfMonth);
+  return useCurrentDailyStats(dayOfMonth);
 }
 
 export function useTopUps(): Resource<TopUp[]> {
@@ -59,7 +59,7 @@ export function useChargeHistory(): ChargeHistory {
   const { agentId } = useAccount();
   const isOnline = useIsOnline();
   const balanceFen = useBalanceFen();
-  const dailyStats = useMonthStats().data;
+  const dailyStats = useMonthStats() ?? [];
   const { data, isError, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['clickCharges'],
     meta: PERSISTED_QUERY,

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addMonths, getShanghaiMonth } from '@/domain/statistics/months';
+import { DAY_MS } from '@/domain/time';
 
 import { launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
@@ -174,6 +175,36 @@ describe('own results', () => {
     await seedCounters(backend, listing, { views: 30 });
 
     expect(await screen.findByRole('button', { name: 'Views · 150 · +50%' })).toBeVisible();
+  });
+
+  describe('offline, days after the last fetch', () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    async function restartOfflineLater(url) {
+      const { agentId, listing } = await seedXiamenListing();
+      await seedCounters(backend, listing, { views: 120, spendFen: 2500 });
+      const { device, setOnline } = await launchApp({ agentId, url });
+      // Ends the key of the query for two weeks, which is the last one that either screen starts.
+      await waitForStoredText(agentId, '],14]');
+      await setOnline(false);
+      const getNowMs = Date.now;
+      jest.spyOn(Date, 'now').mockImplementation(() => getNowMs() + 10 * DAY_MS);
+      await launchApp({ agentId, device, url });
+    }
+
+    test('ends the period with the day of that fetch', async () => {
+      await restartOfflineLater('/statistics?tab=results');
+
+      expect(await screen.findByText(/^Figures up to/)).toBeVisible();
+      expect(await screen.findByRole('button', { name: 'Views · 120' })).toBeVisible();
+    });
+
+    test("shows today's spend as unknown", async () => {
+      await restartOfflineLater('/');
+      await screen.findByText(/^Figures up to/);
+
+      expect(screen.getByLabelText('Spent today')).toBeVisible();
+    });
   });
 
   test('shows an empty state instead of zeros', async () => {

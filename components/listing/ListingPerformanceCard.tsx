@@ -5,7 +5,6 @@ import type { Listing } from '@/domain/listings/listing';
 import { getDayStartMs, listDaysUntil } from '@/domain/time';
 import { useDailyStats } from '@/hooks/useDailyStats';
 import { useListingCounters } from '@/hooks/useListings';
-import { useToday } from '@/hooks/useNow';
 import { useIsOwner } from '@/hooks/useScope';
 import { formatDate } from '@/lib/format/dates';
 import { formatNumber } from '@/lib/format/money';
@@ -13,6 +12,7 @@ import { useLanguage } from '@/lib/i18n';
 import { OWN_SCOPE } from '@/lib/sync/storeMembers';
 
 import { LineChart } from '../charts/LineChart';
+import { LastDayNote } from '../statistics/LastDayNote';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
@@ -27,7 +27,6 @@ type Metric = (typeof METRICS)[number];
 function Trend({ listing, metric }: { listing: Listing; metric: Metric }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const today = useToday();
   const isOwner = useIsOwner(listing);
   const dailyStats = useDailyStats(TREND_DAY_COUNT, isOwner ? OWN_SCOPE : { kind: 'agent', agentId: listing.agentId });
 
@@ -46,7 +45,7 @@ function Trend({ listing, metric }: { listing: Listing; metric: Metric }): React
   }
 
   const valuesByDay = new Map(dailyStats.data.map(({ day, byListing }) => [day, byListing?.[listing.id]?.[metric]]));
-  const points = listDaysUntil(today, TREND_DAY_COUNT).map((day) => ({
+  const points = listDaysUntil(dailyStats.lastDay, TREND_DAY_COUNT).map((day) => ({
     label: formatDate(getDayStartMs(day), 'day', language),
     value: valuesByDay.get(day) ?? 0,
   }));
@@ -62,6 +61,7 @@ function Trend({ listing, metric }: { listing: Listing; metric: Metric }): React
       <Text variant="caption" color="tertiary" align="center">
         {summary}
       </Text>
+      <LastDayNote lastDay={dailyStats.lastDay} />
     </>
   );
 }

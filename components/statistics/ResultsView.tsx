@@ -6,7 +6,6 @@ import type { CounterName } from '@/domain/statistics/counters';
 import { getPeriodStartMs, PERIOD_DAY_COUNTS, type PeriodDayCount } from '@/domain/statistics/period';
 import { buildFunnel, rankListings, summarizePeriod } from '@/domain/statistics/results';
 import { useDailyStats } from '@/hooks/useDailyStats';
-import { useToday } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useScope } from '@/hooks/useScope';
 
@@ -20,19 +19,20 @@ import { BestListings } from './BestListings';
 import { CounterChartCard, CounterTiles } from './CounterCards';
 import { EfficiencyCard } from './EfficiencyCard';
 import { FunnelCard } from './FunnelCard';
+import { LastDayNote } from './LastDayNote';
 
 export function ResultsView(): ReactNode {
   const { t } = useTranslation();
   const scope = useScope();
-  const today = useToday();
   const [dayCount, setDayCount] = useState<PeriodDayCount>(7);
   const [counterName, setCounterName] = useState<CounterName>('views');
   const dailyStats = useDailyStats(2 * dayCount, scope);
   const viewings = useRecords('viewings', scope);
   const deals = useRecords('deals', scope);
 
-  const startMs = getPeriodStartMs(today, dayCount);
-  const results = summarizePeriod(dailyStats.data, today, dayCount);
+  const { lastDay } = dailyStats;
+  const startMs = getPeriodStartMs(lastDay, dayCount);
+  const results = summarizePeriod(dailyStats.data, lastDay, dayCount);
   const funnel = buildFunnel(results.totals, { viewings: viewings.data, deals: deals.data }, startMs);
   const pendingResource = [dailyStats, viewings, deals].find(({ status }) => status !== 'ready');
   const isEmpty = dailyStats.data.length === 0 && funnel.every(({ count }) => count === 0);
@@ -50,6 +50,7 @@ export function ResultsView(): ReactNode {
           />
         ))}
       </ChipScroller>
+      <LastDayNote lastDay={lastDay} />
       {pendingResource && (
         <ResourceFallback resource={pendingResource} skeleton={<CardsSkeleton heights={[76, 76, 290, 90]} />} />
       )}
@@ -67,7 +68,7 @@ export function ResultsView(): ReactNode {
           <CounterChartCard results={results} counterName={counterName} />
           <EfficiencyCard totals={results.totals} startMs={startMs} />
           <FunnelCard steps={funnel} />
-          <BestListings ranking={rankListings(dailyStats.data, today, dayCount)} />
+          <BestListings ranking={rankListings(dailyStats.data, lastDay, dayCount)} />
         </>
       )}
     </ScrollBody>

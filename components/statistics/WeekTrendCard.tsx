@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { getChangePercent } from '@/domain/statistics/arithmetic';
 import { summarizePeriod } from '@/domain/statistics/results';
 import { useDailyStats } from '@/hooks/useDailyStats';
-import { useToday } from '@/hooks/useNow';
 import { useSetScope } from '@/hooks/useScope';
 import { formatNumber } from '@/lib/format/money';
 import { OWN_SCOPE } from '@/lib/sync/storeMembers';
@@ -17,6 +16,7 @@ import { CardsSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ChangeText } from './ChangeText';
+import { LastDayNote } from './LastDayNote';
 
 const DAY_COUNT = 7;
 const CARD_HEIGHT = 76;
@@ -25,11 +25,10 @@ const BARS_WIDTH = 120;
 export function WeekTrendCard(): ReactNode {
   const { t } = useTranslation();
   const setScope = useSetScope();
-  const today = useToday();
   const dailyStats = useDailyStats(2 * DAY_COUNT);
   if (dailyStats.status === 'loading') return <CardsSkeleton heights={[CARD_HEIGHT]} />;
 
-  const { days, totals, previousTotals } = summarizePeriod(dailyStats.data, today, DAY_COUNT);
+  const { days, totals, previousTotals } = summarizePeriod(dailyStats.data, dailyStats.lastDay, DAY_COUNT);
   const isKnown = dailyStats.status === 'ready';
   const viewsText = isKnown ? formatNumber(totals.views) : '–';
 
@@ -50,6 +49,7 @@ export function WeekTrendCard(): ReactNode {
               <Text variant="price">{viewsText}</Text>
               <ChangeText percent={getChangePercent(totals.views, previousTotals.views)} />
             </Row>
+            <LastDayNote lastDay={dailyStats.lastDay} />
           </Column>
           <Column style={{ width: BARS_WIDTH }}>
             <MiniBars values={days.map(({ views }) => (isKnown ? views : null))} />

@@ -18,12 +18,13 @@ export function BalanceCard(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const balanceFen = useBalanceFen();
-  const { data: dailyStats, status } = useMonthStats();
+  const monthStats = useMonthStats();
+  const dailyStats = monthStats ?? [];
   const monthTotals = sumCounters(dailyStats);
   const todayTotals = sumCounters(dailyStats.filter(({ day }) => day === today));
 
   function formatSpend(amountFen: number | null): string | null {
-    return status === 'ready' && amountFen !== null ? formatFenShort(amountFen) : null;
+    return monthStats && amountFen !== null ? formatFenShort(amountFen) : null;
   }
 
   return (

@@ -2,6 +2,7 @@ export const statistics = {
   title: 'Statistics',
   noData: 'No data',
   days: '{{dayCount}} days',
+  figuresUntil: 'Figures up to {{day}}',
   weekViews: 'Views, last 7 days',
   counters: {
     views: 'Views',

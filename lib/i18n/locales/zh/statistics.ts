@@ -5,6 +5,7 @@ export const statistics: Translation<typeof english> = {
   title: '数据',
   noData: '暂无数据',
   days: '近{{dayCount}}天',
+  figuresUntil: '数据截至{{day}}',
   weekViews: '近7天浏览量',
   counters: {
     views: '浏览',
