@@ -19,3 +19,9 @@ export async function signInWithCode(firebase: Firebase, input: { phone: string;
 export function endAuthSession({ auth }: Firebase): Promise<void> {
   return signOut(auth);
 }
+
+/** Returns a past time on the server's clock, at most an hour old: when the ID token was issued. It is 0 if unknown. */
+export async function getTokenIssueTimeMs({ auth }: Firebase): Promise<number> {
+  const token = await auth.currentUser?.getIdTokenResult().catch(() => undefined);
+  return token ? Date.parse(token.issuedAtTime) : 0;
+}

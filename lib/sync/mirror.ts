@@ -6,6 +6,7 @@ import { buildMirrorQuery } from '@/domain/query';
 import type { OwnedRecord } from '@/domain/record';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
+import { getTokenIssueTimeMs } from '../api/auth';
 import type { Firebase } from '../api/firebase';
 import { watchDocuments, type QueryUpdate } from '../api/queries';
 import type { MirrorContent, MirrorStorage } from './mirrorStorage';
@@ -34,6 +35,8 @@ export class Mirror<Item extends OwnedRecord> {
   }));
   private readonly loading: Promise<void>;
   private stopListener?: () => void;
+  /** A server time from before the listener started, up to which its first answer is complete. */
+  private listenerStartMs = 0;
   private isClosed = false;
 
   constructor(
@@ -50,6 +53,7 @@ export class Mirror<Item extends OwnedRecord> {
     const { cursor, isLoaded } = this.store.getState();
     if (this.isClosed || !isLoaded) return;
     this.store.setState({ isLive: false, hasFailed: false });
+    void getTokenIssueTimeMs(this.firebase).then((timeMs) => (this.listenerStartMs = timeMs));
     const since = new Date(Math.max(0, (cursor ?? 0) - CURSOR_OVERLAP_MS));
     this.stopListener = watchDocuments<Item>(
       this.firebase,
@@ -107,8 +111,9 @@ export class Mirror<Item extends OwnedRecord> {
   /** Ignores `removedIds`: only a tombstone deletes a record. */
   private applyUpdate({ changedItems, isFromServer }: QueryUpdate<Item>): void {
     const { cursor } = this.store.getState();
-    const newestUpdatedAt = changedItems.reduce((newest, { updatedAt }) => Math.max(newest, updatedAt), cursor ?? 0);
-    void this.storeRecords(changedItems, isFromServer ? newestUpdatedAt : cursor, isFromServer);
+    const minimumCursor = Math.max(cursor ?? 0, this.listenerStartMs);
+    const nextCursor = changedItems.reduce((newest, { updatedAt }) => Math.max(newest, updatedAt), minimumCursor);
+    void this.storeRecords(changedItems, isFromServer ? nextCursor : cursor, isFromServer);
   }
 
   private async storeRecords(records: Item[], cursor: number | null, isLive: boolean): Promise<void> {

@@ -9,7 +9,7 @@ const CHUNK_COUNT = 32;
 
 export interface MirrorContent<Item> {
   recordsById: ReadonlyMap<string, Item>;
-  /** The newest `updatedAt` that the server has confirmed, or null before its first answer. */
+  /** The server time up to which the records are complete, or null before the server's first answer. */
   cursor: number | null;
 }
 
