@@ -6,49 +6,13 @@ import { useLanguage } from '@/lib/i18n';
 
 import { ChipGroup } from '../ui/Chip';
 import { SelectField } from '../ui/Field';
-import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
+import { SearchableRows } from '../ui/SearchableRows';
 import { Sheet } from '../ui/Sheet';
-import { NoResults } from '../ui/StateMessage';
-import { SearchField } from '../ui/TextField';
-
-const MAX_ROW_COUNT = 30;
 
 interface CityFieldProps {
   city: string;
   onChange: (city: string) => void;
-}
-
-function CityOptions({ city, onChange }: CityFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
-  const matches = isSearching ? searchCities(query).slice(0, MAX_ROW_COUNT) : [];
-
-  return (
-    <>
-      <SearchField value={query} onChangeText={setQuery} placeholder={t('common.searchCity')} />
-      {!isSearching && (
-        <ChipGroup
-          options={MAJOR_CITIES.map((value) => ({ value, label: getRegionName(value, language) }))}
-          selectedValues={[city]}
-          onPress={onChange}
-        />
-      )}
-      {isSearching && matches.length === 0 && <NoResults onClear={() => setQuery('')} />}
-      <Column>
-        {matches.map((code) => (
-          <ListRow
-            key={code}
-            title={getRegionName(code, language)}
-            value={getRegionName(getProvinceOfCity(code), language)}
-            onPress={() => onChange(code)}
-          />
-        ))}
-      </Column>
-    </>
-  );
 }
 
 /** Calls `onChange` only for a different city. */
@@ -71,7 +35,25 @@ export function CityField({ city, onChange }: CityFieldProps): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('common.city')} isTall>
-        <CityOptions city={city} onChange={selectCity} />
+        <SearchableRows
+          placeholder={t('common.searchCity')}
+          searchItems={searchCities}
+          suggestions={
+            <ChipGroup
+              options={MAJOR_CITIES.map((value) => ({ value, label: getRegionName(value, language) }))}
+              selectedValues={[city]}
+              onPress={selectCity}
+            />
+          }
+          renderRow={(code) => (
+            <ListRow
+              key={code}
+              title={getRegionName(code, language)}
+              value={getRegionName(getProvinceOfCity(code), language)}
+              onPress={() => selectCity(code)}
+            />
+          )}
+        />
       </Sheet>
     </>
   );

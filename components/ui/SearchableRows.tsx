@@ -13,18 +13,26 @@ interface SearchableRowsProps<Item> {
   searchItems: (query: string) => Item[];
   /** The returned element needs a key. */
   renderRow: (item: Item) => ReactElement;
+  /** Replaces the rows until the agent types a query. */
+  suggestions?: ReactElement;
 }
 
 /** The content of a picker sheet: a search field above the first `MAX_ROW_COUNT` matches. */
-export function SearchableRows<Item>({ placeholder, searchItems, renderRow }: SearchableRowsProps<Item>): ReactNode {
+export function SearchableRows<Item>({
+  placeholder,
+  searchItems,
+  renderRow,
+  suggestions,
+}: SearchableRowsProps<Item>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = searchItems(query);
+  const isSuggesting = suggestions !== undefined && query.trim() === '';
+  const matches = isSuggesting ? [] : searchItems(query);
 
   return (
     <>
       <SearchField value={query} onChangeText={setQuery} placeholder={placeholder} />
-      {matches.length === 0 && <NoResults onClear={() => setQuery('')} />}
+      {isSuggesting ? suggestions : matches.length === 0 && <NoResults onClear={() => setQuery('')} />}
       <Column>{matches.slice(0, MAX_ROW_COUNT).map(renderRow)}</Column>
       {matches.length > MAX_ROW_COUNT && (
         <Text variant="secondary" color="tertiary" align="center">

@@ -68,7 +68,7 @@ export function toClientFormValues(client: ClientContent, language: Language): C
   };
 }
 
-export const lostReasonFormSchema = z.object({ lostReason: shape.lostReason.check(z.minLength(1, 'required')) });
+export const lostReasonSchema = shape.lostReason.check(z.minLength(1, 'required'));
 
 /** A call, chat or visit can be logged without text. A note cannot. */
 export const followUpFormSchema = z
