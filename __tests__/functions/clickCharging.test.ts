@@ -1,6 +1,7 @@
 import { DAY_MS, getDayStartMs } from '@/domain/time';
 import { setListingStatus } from '@/functions/src/listings/setListingStatus';
 import { ClickProcessor } from '@/functions/src/promotions/clickProcessor';
+import { commitClicks } from '@/functions/src/promotions/commitClicks';
 import { rollOverPromotions } from '@/functions/src/promotions/jobs';
 
 import { createIsolatedBackend } from '../support/backend';
@@ -67,6 +68,68 @@ test('commits concurrent requests for one wallet together and charges their dupl
   expect(await readBalanceFen()).toBe(9600);
 });
 
+test('commits concurrent single clicks of two wallets together', async () => {
+  const { backend, processor, promotionId, readBalanceFen } = await setUpCharging();
+  const other = await seedAdvertiser(backend);
+  const promotionIds = [promotionId, await other.seedPromotion()];
+  await processor.processClicks(promotionIds.map((id) => buildClick(id)));
+  const transactionSpy = jest.spyOn(backend.db, 'runTransaction');
+
+  await Promise.all(promotionIds.map((id) => processor.processClicks([buildClick(id)])));
+
+  expect(transactionSpy).toHaveBeenCalledTimes(1);
+  expect([await readBalanceFen(), await other.readBalanceFen()]).toEqual([9600, 9600]);
+});
+
+test('charges a portalClickId once when two groups of one commit hold it', async () => {
+  const { backend, agentId, promotionId, readBalanceFen } = await setUpCharging();
+  const other = await seedAdvertiser(backend);
+
+  await commitClicks(backend.dependencies, [
+    { agentId, clicks: [buildClick(promotionId, { portalClickId: 'C-1' })] },
+    { agentId: other.agentId, clicks: [buildClick(await other.seedPromotion(), { portalClickId: 'C-1' })] },
+  ]);
+
+  expect([await readBalanceFen(), await other.readBalanceFen()]).toEqual([9800, 10_000]);
+});
+
+test('sends the low balance push only to the affected wallet of a shared commit', async () => {
+  const { backend, processor, promotionId } = await setUpCharging();
+  const other = await seedAdvertiser(backend, { balanceFen: 100 });
+
+  await processor.processClicks([buildClick(promotionId), buildClick(await other.seedPromotion())]);
+
+  expect(backend.pushService.messages).toMatchObject([{ agentId: other.agentId }]);
+});
+
+test('charges a wallet whose shared commit fails because of another wallet', async () => {
+  const { backend, processor, promotionId, readBalanceFen } = await setUpCharging();
+  const other = await seedAdvertiser(backend);
+  const invalidPromotionId = await other.seedPromotion({ listingId: 'invalid/path' });
+
+  const request = processor.processClicks([buildClick(promotionId), buildClick(invalidPromotionId)]);
+
+  await expect(request).rejects.toThrow('documentPath');
+  expect(await readBalanceFen()).toBe(9800);
+});
+
+test('splits the clicks on 260 listings of one wallet to stay within the limit of 500 field transforms', async () => {
+  const { backend, agentId, processor } = await setUpCharging({ balanceFen: 100_000 });
+  const promotionIds = Array.from({ length: 260 }, (_, index) => `promotion-${index}`);
+  const batch = backend.db.batch();
+  for (const id of promotionIds) {
+    const promotion = omitRecordFields(buildPromotion({ listingId: `listing-of-${id}` }));
+    batch.set(backend.db.doc(`promotions/${id}`), { ...promotion, agentId });
+  }
+  await batch.commit();
+  const transactionSpy = jest.spyOn(backend.db, 'runTransaction');
+
+  const { chargedCount } = await processor.processClicks(promotionIds.map((id) => buildClick(id)));
+
+  expect(chargedCount).toBe(260);
+  expect(transactionSpy).toHaveBeenCalledTimes(2);
+});
+
 test('stays within the budget when three instances receive overlapping batches', async () => {
   const { backend, promotionId, readBalanceFen, listCharges } = await setUpCharging();
   const clicks = buildClicks(promotionId, 8);
@@ -81,8 +144,9 @@ test('stays within the budget when three instances receive overlapping batches',
 
 test('charges the redelivery of a click whose commit failed', async () => {
   const { backend, sendClick } = await setUpCharging();
-  jest.spyOn(backend.db, 'runTransaction').mockRejectedValueOnce(new Error('UNAVAILABLE'));
+  const transactionSpy = jest.spyOn(backend.db, 'runTransaction').mockRejectedValue(new Error('UNAVAILABLE'));
   await expect(sendClick({ portalClickId: 'C-1' })).rejects.toThrow('UNAVAILABLE');
+  transactionSpy.mockRestore();
 
   expect(await sendClick({ portalClickId: 'C-1' })).toMatchObject({ chargedCount: 1 });
 });

@@ -1,18 +1,21 @@
-import { asyncify, cargo, type QueueObject } from 'async';
+import { asyncify, cargo, cargoQueue, type QueueObject } from 'async';
 
 import type { SettledClick } from '@/domain/promotions/charging';
 import type { Click } from '@/domain/promotions/contracts';
-import type { Promotion } from '@/domain/promotions/promotion';
-import { recordIdSchema } from '@/domain/schemas';
 
-import { decodeSnapshot } from '../core/records';
+import { splitIntoChunks } from '../core/batches';
 import type { Dependencies } from '../dependencies';
 import { notifyAgent, type AgentNotification } from '../push/notifyAgent';
-import { commitClicks, UNKNOWN_AGENT_ID } from './commitClicks';
+import { MAX_LISTINGS_PER_INCREMENT } from '../statistics/incrementStats';
+import { commitClicks, UNKNOWN_AGENT_ID, type ClickGroup, type CommitResult } from './commitClicks';
+import { PromotionOwners } from './promotionOwners';
 
 /** Keeps a commit of clicks with maximal ids below Firestore's request limit of 10 MiB. */
 const MAX_CLICKS_PER_COMMIT = 2000;
-const MAX_CACHED_OWNER_COUNT = 50_000;
+/** A transaction over more wallets would often contend with those of other instances. */
+const MAX_GROUPS_PER_COMMIT = 20;
+const MAX_SMALL_GROUP_CLICK_COUNT = MAX_CLICKS_PER_COMMIT / MAX_GROUPS_PER_COMMIT;
+const SHARED_COMMIT_CONCURRENCY = 4;
 
 const LOW_BALANCE_NOTIFICATION: AgentNotification = {
   kind: 'wallet',
@@ -29,19 +32,27 @@ interface ClickCounts {
   duplicateCount: number;
 }
 
-/** The outcome of each click of one commit. A duplicate has no entry. */
-type CommitResult = Map<Click, SettledClick>;
+/** Keeps `clicks` in order, in chunks that each cover at most `MAX_LISTINGS_PER_INCREMENT` listings. */
+function splitByListingLimit(clicks: Click[]): Click[][] {
+  const promotionCount = new Set(clicks.map(({ promotionId }) => promotionId)).size;
+  return promotionCount > MAX_LISTINGS_PER_INCREMENT ? splitIntoChunks(clicks, MAX_LISTINGS_PER_INCREMENT) : [clicks];
+}
 
 /**
  * Charges the clicks of all concurrent requests on one function instance. Each wallet has a queue, whose waiting clicks
- * share the next transaction. The queues only reduce contention: the transaction alone guarantees correctness.
+ * form the next group. Small groups of different wallets share a transaction, whose round trips cost more than their
+ * clicks. The queues only save work: the transaction alone guarantees correctness.
  */
 export class ClickProcessor {
-  private readonly queuesByAgentId = new Map<string, QueueObject<Click>>();
-  /** A promotion never changes its owner, so an entry cannot become stale. */
-  private readonly agentIdsByPromotionId = new Map<string, string>();
+  private readonly owners: PromotionOwners;
+  private readonly walletQueues = new Map<string, QueueObject<Click>>();
+  private readonly smallGroupQueue: QueueObject<ClickGroup>;
 
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {
+    this.owners = new PromotionOwners(dependencies.db);
+    const commitGroups = asyncify((groups: ClickGroup[]) => commitClicks(dependencies, groups));
+    this.smallGroupQueue = cargoQueue<ClickGroup>(commitGroups, SHARED_COMMIT_CONCURRENCY, MAX_GROUPS_PER_COMMIT);
+  }
 
   async processClicks(clicks: Click[]): Promise<ClickCounts> {
     // Removing duplicates first keeps the transactions of two wallets from contending for one charge document.
@@ -49,7 +60,7 @@ export class ClickProcessor {
     for (const click of clicks) {
       if (!clicksById.has(click.portalClickId)) clicksById.set(click.portalClickId, click);
     }
-    const agentIds = await this.readOwners(new Set(clicks.map(({ promotionId }) => promotionId)));
+    const agentIds = await this.owners.readAgentIds(new Set(clicks.map(({ promotionId }) => promotionId)));
     const outcomes = [...clicksById.values()].map((click) =>
       this.processClick(agentIds.get(click.promotionId) ?? UNKNOWN_AGENT_ID, click),
     );
@@ -65,41 +76,37 @@ export class ClickProcessor {
   }
 
   private async processClick(agentId: string, click: Click): Promise<SettledClick | undefined> {
-    const commitResult = await this.getQueue(agentId).pushAsync<CommitResult>(click);
-    const settledClick = commitResult.get(click);
-    if (settledClick?.isBalanceLow) await notifyAgent(this.dependencies, agentId, LOW_BALANCE_NOTIFICATION);
-    return settledClick;
+    return (await this.getWalletQueue(agentId).pushAsync<CommitResult>(click)).get(click);
   }
 
-  private getQueue(agentId: string): QueueObject<Click> {
-    const existingQueue = this.queuesByAgentId.get(agentId);
+  private getWalletQueue(agentId: string): QueueObject<Click> {
+    const existingQueue = this.walletQueues.get(agentId);
     if (existingQueue) return existingQueue;
 
-    const commitBatch = async (clicks: Click[]): Promise<CommitResult> => {
-      const settledClicks = await commitClicks(this.dependencies, agentId, clicks);
-      return new Map(settledClicks.map((settledClick) => [settledClick.click, settledClick]));
-    };
-    const queue = cargo<Click>(asyncify(commitBatch), MAX_CLICKS_PER_COMMIT);
-    queue.drain(() => this.queuesByAgentId.delete(agentId));
-    this.queuesByAgentId.set(agentId, queue);
+    const chargeClicks = asyncify((clicks: Click[]) => this.chargeWallet({ agentId, clicks }));
+    const queue = cargo<Click>(chargeClicks, MAX_CLICKS_PER_COMMIT);
+    queue.drain(() => this.walletQueues.delete(agentId));
+    this.walletQueues.set(agentId, queue);
     return queue;
   }
 
-  /** Maps each of `promotionIds` to its agent's id, or to undefined when the promotion does not exist. */
-  private async readOwners(promotionIds: Set<string>): Promise<Map<string, string | undefined>> {
-    const { db } = this.dependencies;
-    const cache = this.agentIdsByPromotionId;
-    const agentIds = new Map([...promotionIds].map((id) => [id, cache.get(id)]));
-    const uncachedIds = [...promotionIds].filter((id) => !cache.has(id) && recordIdSchema.safeParse(id).success);
-    if (uncachedIds.length === 0) return agentIds;
-
-    if (cache.size > MAX_CACHED_OWNER_COUNT) cache.clear();
-    for (const snapshot of await db.getAll(...uncachedIds.map((id) => db.doc(`promotions/${id}`)))) {
-      const promotion = decodeSnapshot<Promotion>(snapshot);
-      if (!promotion) continue;
-      agentIds.set(promotion.id, promotion.agentId);
-      cache.set(promotion.id, promotion.agentId);
+  private async chargeWallet({ agentId, clicks }: ClickGroup): Promise<CommitResult> {
+    const walletResult: CommitResult = new Map();
+    for (const chunk of splitByListingLimit(clicks)) {
+      const commitResult = await this.commitGroup({ agentId, clicks: chunk });
+      const settledClicks = chunk.flatMap((click) => commitResult.get(click) ?? []);
+      for (const settledClick of settledClicks) walletResult.set(settledClick.click, settledClick);
+      if (settledClicks.some(({ isBalanceLow }) => isBalanceLow)) {
+        await notifyAgent(this.dependencies, agentId, LOW_BALANCE_NOTIFICATION);
+      }
     }
-    return agentIds;
+    return walletResult;
+  }
+
+  private commitGroup(group: ClickGroup): Promise<CommitResult> {
+    const commitAlone = (): Promise<CommitResult> => commitClicks(this.dependencies, [group]);
+    if (group.clicks.length > MAX_SMALL_GROUP_CLICK_COUNT) return commitAlone();
+    // The failure of a shared transaction may be due to another wallet.
+    return this.smallGroupQueue.pushAsync<CommitResult>(group).catch(commitAlone);
   }
 }

@@ -1,4 +1,4 @@
-import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { settleClicks, type SettledClick, type Settlement, type WalletState } from '@/domain/promotions/charging';
 import type { Click } from '@/domain/promotions/contracts';
@@ -17,41 +17,75 @@ import { incrementStats } from '../statistics/incrementStats';
 /** The `agentId` of clicks on promotions that do not exist. */
 export const UNKNOWN_AGENT_ID = '';
 
-interface StoredState extends WalletState {
+/** Clicks that one wallet pays for. */
+export interface ClickGroup {
   agentId: string;
-  recordedClickIds: string[];
+  clicks: Click[];
 }
 
-function getChargeRef(db: Firestore, portalClickId: string): DocumentReference {
-  return db.doc(`clickCharges/${hashId(portalClickId)}`);
+/** The outcome of each click of a commit. A duplicate has no entry. */
+export type CommitResult = Map<Click, SettledClick>;
+
+type StoredState = ClickGroup & WalletState;
+
+interface SettledGroup {
+  state: StoredState;
+  settlement: Settlement;
+  at: number;
 }
 
-/** Reads the wallet, the clicked promotions and the existing charges in one round trip. */
-async function readState(
+function getChargePath(portalClickId: string): string {
+  return `clickCharges/${hashId(portalClickId)}`;
+}
+
+function listOwnerPaths({ agentId, clicks }: ClickGroup): string[] {
+  if (agentId === UNKNOWN_AGENT_ID) return [];
+  return [`wallets/${agentId}`, ...new Set(clicks.map(({ promotionId }) => `promotions/${promotionId}`))];
+}
+
+/** Reads the wallets, the clicked promotions and the existing charges in one round trip. */
+async function readStates(
   { db, transaction }: TransactionContext,
-  agentId: string,
-  clicks: Click[],
-): Promise<StoredState> {
-  const promotionPaths = new Set(clicks.map(({ promotionId }) => `promotions/${promotionId}`));
-  const ownerPaths = agentId === UNKNOWN_AGENT_ID ? [] : [`wallets/${agentId}`, ...promotionPaths];
-  const clickIds = [...new Set(clicks.map(({ portalClickId }) => portalClickId))];
-  const snapshots = await transaction.getAll(
-    ...ownerPaths.map((path) => db.doc(path)),
-    ...clickIds.map((clickId) => getChargeRef(db, clickId)),
-  );
-  const [walletSnapshot, ...promotionSnapshots] = snapshots.slice(0, ownerPaths.length);
-  return {
-    agentId,
-    balanceFen: (walletSnapshot && decodeSnapshot<Wallet>(walletSnapshot)?.balanceFen) ?? 0,
-    promotions: promotionSnapshots.flatMap((snapshot) => decodeSnapshot<Promotion>(snapshot) ?? []),
-    recordedClickIds: clickIds.filter((_clickId, index) => snapshots[ownerPaths.length + index]?.exists),
-  };
+  groups: ClickGroup[],
+): Promise<{ states: StoredState[]; recordedClickIds: string[] }> {
+  const ownerPaths = groups.map(listOwnerPaths);
+  const clickIds = [...new Set(groups.flatMap(({ clicks }) => clicks.map(({ portalClickId }) => portalClickId)))];
+  const paths = [...clickIds.map(getChargePath), ...ownerPaths.flat()];
+  const snapshots = await transaction.getAll(...paths.map((path) => db.doc(path)));
+
+  const ownerSnapshots = snapshots.slice(clickIds.length);
+  const states = groups.map((group, index) => {
+    const [walletSnapshot, ...promotionSnapshots] = ownerSnapshots.splice(0, ownerPaths[index]?.length);
+    return {
+      ...group,
+      balanceFen: (walletSnapshot && decodeSnapshot<Wallet>(walletSnapshot)?.balanceFen) ?? 0,
+      promotions: promotionSnapshots.flatMap((snapshot) => decodeSnapshot<Promotion>(snapshot) ?? []),
+    };
+  });
+  return { states, recordedClickIds: clickIds.filter((_clickId, index) => snapshots[index]?.exists) };
 }
 
 async function addRunningPromotions(context: TransactionContext, state: StoredState): Promise<StoredState> {
   const running = await queryRecords(context, QUERIES.promotionsOfAgent, [state.agentId, RUNNING_PROMOTION_STATUSES]);
   const clickedIds = new Set(state.promotions.map(({ id }) => id));
   return { ...state, promotions: [...state.promotions, ...running.filter(({ id }) => !clickedIds.has(id))] };
+}
+
+async function settleGroup(
+  context: TransactionContext,
+  state: StoredState,
+  recordedClickIds: string[],
+  nowMs: number,
+): Promise<SettledGroup> {
+  // An instance whose clock is behind must not charge to a day that another instance has already rolled over.
+  const at = Math.max(nowMs, ...state.promotions.map(({ spendDate }) => getDayStartMs(spendDate)));
+  const today = getShanghaiDay(at);
+  const settlement = settleClicks(state, state.clicks, recordedClickIds, today);
+  if (!settlement.settledClicks.some(({ isBalanceLow }) => isBalanceLow)) return { state, settlement, at };
+
+  // Only a low balance affects promotions that were not clicked, so only then are they read.
+  const fullState = await addRunningPromotions(context, state);
+  return { state: fullState, settlement: settleClicks(fullState, state.clicks, recordedClickIds, today), at };
 }
 
 function sumChargesByListing(settledClicks: SettledClick[]): Record<string, Counters> {
@@ -64,7 +98,7 @@ function sumChargesByListing(settledClicks: SettledClick[]): Record<string, Coun
   return countersByListing;
 }
 
-function writeSettlement(context: TransactionContext, state: StoredState, settlement: Settlement, at: number): void {
+function writeSettlement(context: TransactionContext, { state, settlement, at }: SettledGroup): void {
   const { db, transaction } = context;
   const { agentId } = state;
   const { balanceFen, settledClicks } = settlement;
@@ -84,7 +118,7 @@ function writeSettlement(context: TransactionContext, state: StoredState, settle
       amountFen,
       noChargeReason,
     };
-    transaction.create(getChargeRef(db, portalClickId), { ...charge, updatedAt });
+    transaction.create(db.doc(getChargePath(portalClickId)), { ...charge, updatedAt });
   }
   for (const [index, storedPromotion] of state.promotions.entries()) {
     updateChangedFields(context, 'promotions', storedPromotion, settlement.promotions[index] ?? {});
@@ -94,26 +128,23 @@ function writeSettlement(context: TransactionContext, state: StoredState, settle
   incrementStats(db, transaction, { agentId, day: getShanghaiDay(at), byListing: sumChargesByListing(settledClicks) });
 }
 
-/** Charges `clicks`, which all belong to the wallet of `agentId`, in one transaction. The result omits duplicates. */
-export function commitClicks(
-  { db, getNowMs }: Dependencies,
-  agentId: string,
-  clicks: Click[],
-): Promise<SettledClick[]> {
+/** Charges `groups`, which each belong to a different wallet, in one transaction. */
+export function commitClicks({ db, getNowMs }: Dependencies, groups: ClickGroup[]): Promise<CommitResult> {
   return db.runTransaction(async (transaction) => {
     const context = { db, transaction };
-    let state = await readState(context, agentId, clicks);
-    // An instance whose clock is behind must not charge to a day that another instance has already rolled over.
-    const nowMs = Math.max(getNowMs(), ...state.promotions.map(({ spendDate }) => getDayStartMs(spendDate)));
-    const today = getShanghaiDay(nowMs);
-
-    let settlement = settleClicks(state, clicks, state.recordedClickIds, today);
-    // Only a low balance affects promotions that were not clicked, so only then are they read.
-    if (settlement.settledClicks.some(({ isBalanceLow }) => isBalanceLow)) {
-      state = await addRunningPromotions(context, state);
-      settlement = settleClicks(state, clicks, state.recordedClickIds, today);
+    const { states, recordedClickIds } = await readStates(context, groups);
+    const settledGroups: SettledGroup[] = [];
+    const commitResult: CommitResult = new Map();
+    for (const state of states) {
+      const settledGroup = await settleGroup(context, state, recordedClickIds, getNowMs());
+      settledGroups.push(settledGroup);
+      for (const settledClick of settledGroup.settlement.settledClicks) {
+        commitResult.set(settledClick.click, settledClick);
+        // A later group can repeat this `portalClickId` with another promotion.
+        recordedClickIds.push(settledClick.click.portalClickId);
+      }
     }
-    writeSettlement(context, state, settlement, nowMs);
-    return settlement.settledClicks;
+    for (const settledGroup of settledGroups) writeSettlement(context, settledGroup);
+    return commitResult;
   });
 }
