@@ -12,7 +12,7 @@ import { useAccount } from './useAccount';
 /** Only edited fields are stored, so that restoring them does not undo what changed elsewhere in the meantime. */
 interface UnsavedEdits {
   editedValues: Partial<ListingFormValues>;
-  /** The values that the edits replace. They let the mutation queue detect a conflict. */
+  /** The values that the edits replace. They let the mutation queue detect a conflict. For a new listing, its initial kind. */
   baseValues: Partial<Listing>;
   salePriceUnit: PriceUnit;
 }
@@ -63,7 +63,7 @@ export function useListingAutosave(
     if (!hasChanges) return autosave.removeEntry();
     return autosave.writeContent({
       editedValues: pickFields(currentValues, editedFields),
-      baseValues: baseListing ? pickFields(baseListing, editedFields) : {},
+      baseValues: baseListing ? pickFields(baseListing, editedFields) : { kind: savedValues.kind },
       salePriceUnit: currentValues.salePriceUnit,
     });
   });

@@ -3,7 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { buildEmptyListingContent, listingContentSchema, type Listing } from '@/domain/listings/listing';
+import {
+  buildEmptyListingContent,
+  listingContentSchema,
+  type Listing,
+  type ListingKind,
+} from '@/domain/listings/listing';
 import {
   buildListingFormValues,
   isMaskedPhone,
@@ -59,9 +64,15 @@ function useDiscardUnsavedFiles(values: ListingFormValues, baseListing: Listing 
   };
 }
 
-export function useListingEditor(listing: Listing | undefined, restoredEdits: RestoredEdits): ListingEditorState {
+/** `initialKind` applies to a new listing without `restoredEdits`. */
+export function useListingEditor(
+  listing: Listing | undefined,
+  restoredEdits: RestoredEdits,
+  initialKind: ListingKind,
+): ListingEditorState {
   const { writer, mirrors } = useAccount();
-  const emptyContent = buildEmptyListingContent(useProfile().city);
+  const kind = restoredEdits ? (restoredEdits.content.baseValues.kind ?? 'sale') : initialKind;
+  const emptyContent = { ...buildEmptyListingContent(useProfile().city), kind };
   const defaultPriceUnit = getInputPriceUnit('sale', useLanguage());
   const [salePriceUnit] = useState(restoredEdits?.content.salePriceUnit ?? defaultPriceUnit);
   const [listingId] = useState(() => listing?.id ?? randomUUID());

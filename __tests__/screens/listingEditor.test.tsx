@@ -176,6 +176,19 @@ describe('autosave', () => {
     expect(await findPhoto(1, 'Uploaded')).toBeOnTheScreen();
   });
 
+  test('restores a listing that was started from the rental tab as a rental', async () => {
+    const { agentId } = await seedListing({ kind: 'rent' });
+    const { device } = await launchApp({ agentId, url: '/listings' });
+    await screen.findByRole('button', { name: 'Riverside Garden' });
+    await pressControl('New listing');
+    await fillField('Price', '5000');
+    await screen.findByText('Autosaved');
+
+    await openEditor(agentId, '/listings/edit', device);
+
+    expect(screen.getByRole('tab', { name: 'For rent' })).toBeSelected();
+  });
+
   test("restores the owner's phone without writing it to AsyncStorage", async () => {
     const { restartApp } = await openNewListing();
     await fillField('Owner’s phone', '13800138000');

@@ -44,7 +44,11 @@ export function ListingsEmptyState({
       icon="building2"
       title={hasListings ? emptyKindTitle : t('listings.empty.title')}
       message={t('listings.empty.message')}
-      action={{ icon: 'plus', label: t('listings.empty.publish'), onPress: () => router.push('/listings/edit') }}
+      action={{
+        icon: 'plus',
+        label: t('listings.empty.publish'),
+        onPress: () => router.push(`/listings/edit?kind=${options.kind}`),
+      }}
       secondaryAction={{
         label: t('listings.empty.import'),
         onPress: () => router.push('/spreadsheets/import?recordType=listings'),

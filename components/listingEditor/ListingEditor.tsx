@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Listing } from '@/domain/listings/listing';
+import type { Listing, ListingKind } from '@/domain/listings/listing';
 import { useRestoredEdits, type RestoredEdits } from '@/hooks/useListingAutosave';
 import { useListingEditor } from '@/hooks/useListingEditor';
 import { usePhotoImport } from '@/hooks/useListingPhotos';
@@ -29,9 +29,13 @@ import { QualityCard } from './QualityCard';
 import { SECTION_NAMES, useSectionScroll, type SectionName } from './useSectionScroll';
 import { useSubmitListing } from './useSubmitListing';
 
-interface EditorFormProps {
-  title: string;
+interface ListingEditorProps {
   listing: Listing | undefined;
+  initialKind: ListingKind;
+}
+
+interface EditorFormProps extends ListingEditorProps {
+  title: string;
   restoredEdits: RestoredEdits;
 }
 
@@ -58,10 +62,10 @@ function RestoredNotice({ onDiscard }: { onDiscard: () => Promise<void> }): Reac
   );
 }
 
-function EditorForm({ title, listing, restoredEdits }: EditorFormProps): ReactNode {
+function EditorForm({ title, listing, initialKind, restoredEdits }: EditorFormProps): ReactNode {
   const { t } = useTranslation();
   const { form, listingId, hasChanges, autosaveStatus, saveListing, resetEditor, discardUnsavedFiles } =
-    useListingEditor(listing, restoredEdits);
+    useListingEditor(listing, restoredEdits, initialKind);
   const savedListing = useRecord('listings', listingId).data;
   const photoImport = usePhotoImport(form);
   const { scrollRef, recordSectionOffset, scrollToSection, showFirstError } = useSectionScroll(form);
@@ -138,12 +142,13 @@ function EditorForm({ title, listing, restoredEdits }: EditorFormProps): ReactNo
   );
 }
 
-/** Edits `listing`, or a new listing without it. */
-export function ListingEditor({ listing }: { listing: Listing | undefined }): ReactNode {
+/** Edits `listing`, or without it a new listing of `initialKind`. */
+export function ListingEditor({ listing, initialKind }: ListingEditorProps): ReactNode {
   const { t } = useTranslation();
   const restoredEdits = useRestoredEdits(listing?.id);
   const title = t(listing ? 'listingEditor.editTitle' : 'listingEditor.newTitle');
-  if (restoredEdits !== undefined) return <EditorForm title={title} listing={listing} restoredEdits={restoredEdits} />;
+  if (restoredEdits !== undefined)
+    return <EditorForm title={title} listing={listing} initialKind={initialKind} restoredEdits={restoredEdits} />;
   return (
     <Screen title={title}>
       <ScrollBody>

@@ -42,7 +42,7 @@ export default function ListingsScreen(): ReactNode {
             icon="plus"
             variant="primary"
             label={t('listings.add')}
-            onPress={() => router.push('/listings/edit')}
+            onPress={() => router.push(`/listings/edit?kind=${kind}`)}
           />
         </>
       }

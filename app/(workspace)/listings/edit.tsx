@@ -11,11 +11,11 @@ import { useIsOwner } from '@/hooks/useScope';
 
 export default function EditListingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id, kind } = useLocalSearchParams<{ id?: string; kind?: string }>();
   const { data: listing, ...resource } = useRecord('listings', id);
   const isOwner = useIsOwner(listing);
 
   if (id && !listing) return <ResourceFallbackScreen title={t('listingEditor.editTitle')} resource={resource} />;
   if (listing && (!isOwner || isListingClosed(listing))) return <NotEditableScreen listing={listing} />;
-  return <ListingEditor key={id} listing={listing} />;
+  return <ListingEditor key={id} listing={listing} initialKind={kind === 'rent' ? 'rent' : 'sale'} />;
 }
