@@ -30,7 +30,10 @@ export function getAgendaItemUrl(item: AgendaItem): string {
   return item.kind === 'deal' ? `/deals/${item.deal.id}` : `/clients/${item.client.id}`;
 }
 
-/** Booking moves the client to the viewing stage. Completing logs a visit that has the viewing's id. */
+/**
+ * Booking moves the client to the viewing stage. Completing logs a visit that has the viewing's id, and moves a
+ * future start to the present.
+ */
 export function useSaveViewing(
   baseViewing: Viewing | undefined,
 ): (content: RecordContent<Viewing>, client: Client) => Promise<void> {
@@ -42,13 +45,14 @@ export function useSaveViewing(
       await writer.updateRecord('clients', client, { stage: getStageAfterBooking(client) });
       return;
     }
-    await writer.updateRecord('viewings', baseViewing, content);
-    if (content.status === 'done' && baseViewing.status !== 'done') {
-      const at = Math.min(content.startAt, Date.now());
+    const isCompleting = content.status === 'done' && baseViewing.status !== 'done';
+    const startAt = isCompleting ? Math.min(content.startAt, Date.now()) : content.startAt;
+    await writer.updateRecord('viewings', baseViewing, { ...content, startAt });
+    if (isCompleting) {
       await writer.createRecord('followUps', baseViewing.id, {
         clientId: client.id,
         type: 'visit',
-        at,
+        at: startAt,
         text: '',
         durationSec: null,
       });

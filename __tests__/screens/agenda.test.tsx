@@ -93,6 +93,17 @@ test('records the feedback of a viewing and counts it as a contact', async () =>
   ]);
 });
 
+test('moves a viewing that is done before its start to the present', async () => {
+  const { agentId, seedViewing } = await setUpAgenda();
+  const { id } = await seedViewing(TOMORROW_AT_TEN_MS);
+  await launchApp({ agentId, url: `/agenda/viewing?id=${id}` });
+
+  await pressControl('Mark as done');
+
+  await waitUntil(async () => (await backend.readDocument(`viewings/${id}`)).status === 'done');
+  expect((await backend.readDocument(`viewings/${id}`)).startAt).toBeLessThanOrEqual(Date.now());
+});
+
 describe('reminders', () => {
   async function openScheduledViewing() {
     const { agentId, seedViewing } = await setUpAgenda();
