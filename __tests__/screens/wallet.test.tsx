@@ -60,6 +60,17 @@ describe('top-up', () => {
     expect(await readBalanceFen()).toBe(100);
   });
 
+  test('offers the amount of a declined payment again', async () => {
+    await openTopUp();
+    await pressControl('¥500');
+    await pressControl('Pay ¥500.00');
+    await submitPaymentPage('failed');
+
+    await pressControl('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Pay ¥500.00' })).toBeVisible();
+  });
+
   test('resumes the promotions that a low balance paused in one tap', async () => {
     const { seedPromotion, listPromotions } = await openTopUp();
     await seedPromotion({ status: 'paused', pauseReason: 'lowBalance' });

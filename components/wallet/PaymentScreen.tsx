@@ -21,7 +21,7 @@ import { StateMessage } from '../ui/StateMessage';
 import { LowBalanceNotice } from './LowBalanceNotice';
 import { TOP_UP_STATUS_STYLES } from './TopUpList';
 
-function PaymentButtons({ topUp: { id, status, paymentUrl } }: { topUp: TopUp }): ReactNode {
+function PaymentButtons({ topUp: { id, status, amountFen, paymentUrl } }: { topUp: TopUp }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (status === 'paid') return <Button fill label={t('common.done')} onPress={goBack} />;
@@ -29,7 +29,7 @@ function PaymentButtons({ topUp: { id, status, paymentUrl } }: { topUp: TopUp })
   const action =
     status === 'pending' && paymentUrl
       ? { label: t('wallet.continuePayment'), onPress: () => openPaymentPage(id, paymentUrl) }
-      : { label: t('wallet.topUpAgain'), onPress: () => router.replace('/wallet/top-up') };
+      : { label: t('wallet.topUpAgain'), onPress: () => router.replace(`/wallet/top-up?amountFen=${amountFen}`) };
   return (
     <>
       <Button variant="secondary" label={t('common.close')} onPress={goBack} />

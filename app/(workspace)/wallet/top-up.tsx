@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,13 +23,14 @@ const DEFAULT_AMOUNT_FEN = 20_000;
 
 export default function TopUpScreen(): ReactNode {
   const { t } = useTranslation();
+  const params = useLocalSearchParams<{ amountFen?: string }>();
   const isOnline = useIsOnline();
   const balanceFen = useBalanceFen();
   const { startCheckout, topUp } = useTopUpCheckout();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(topUpFormSchema),
     mode: 'onTouched',
-    defaultValues: { amountFen: formatFenInput(DEFAULT_AMOUNT_FEN) },
+    defaultValues: { amountFen: formatFenInput(Number(params.amountFen) || DEFAULT_AMOUNT_FEN) },
   });
   const amountFen = topUpFormSchema.safeParse(useWatch({ control })).data?.amountFen;
   if (topUp) return <Redirect href={{ pathname: '/wallet/payment', params: { topUpId: topUp.id } }} />;
