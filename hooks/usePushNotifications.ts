@@ -35,15 +35,17 @@ function useDeviceRegistration(): void {
 /** Registers the device token, and opens the route of each tapped notification. */
 export function usePushNotifications(): void {
   const { notifications } = useServices();
+  const { members } = useAccount();
   const { dismissAll: dismissSheets } = useBottomSheetModal();
   useDeviceRegistration();
   useEffect(
     () =>
       notifications.watchOpenedUrl((url) => {
         dismissSheets();
+        members.includeOwnRecords();
         openAppUrl(url);
       }),
-    [notifications, dismissSheets],
+    [notifications, members, dismissSheets],
   );
 }
 

@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { leaveStore, transferManagerRole } from '@/functions/src/stores/changeMembership';
 import * as queryCache from '@/lib/stores/queryCache';
@@ -159,6 +159,19 @@ describe('the store filter', () => {
     await selectScope(scopeName);
 
     expect(await screen.findByRole('button', { name })).toBeVisible();
+  });
+
+  test.each([
+    ['opens Home', () => pressControl('Home').then(() => pressControl('Listings'))],
+    ['taps a notification', ({ notifications }) => act(() => notifications.openUrl('/listings'))],
+  ])('ends a filter on a colleague when the manager %s', async (_name, performAction) => {
+    const { device } = await openInStore('/listings');
+    await selectScope('Wang Lei');
+    await screen.findByRole('button', { name: 'Riverside Garden' });
+
+    await performAction(device);
+
+    expect(await screen.findByText('Publish your first listing')).toBeVisible();
   });
 
   test("stores no colleague's figures on the device", async () => {

@@ -22,13 +22,21 @@ async function openMemberClients() {
   }
 
   await waitUntil(() => readMemberClients().records.length === 1);
-  return { ...store, phone, client, readMembers, readMemberClients };
+  return { ...store, phone, account, client, readMembers, readMemberClients };
 }
 
 test("keeps a member's records out of device storage", async () => {
   const { phone, client } = await openMemberClients();
 
   expect([...phone.storedValues.values()].join()).not.toContain(client.id);
+});
+
+test('ends the filter on a member when the manager saves a record', async () => {
+  const { account, manager, readMembers } = await openMemberClients();
+
+  await account.writer.updateRecord('agents', manager, { introduction: 'Ten years in Pudong' });
+
+  expect(readMembers().scope).toEqual({ kind: 'own' });
 });
 
 describe.each([

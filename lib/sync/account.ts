@@ -49,6 +49,9 @@ export class Account {
     const { connection, queue, uploads, mirrors } = this;
     this.replayer = new MutationReplayer({ firebase, network, connection, queue, uploads, mirrors });
 
+    queue.store.subscribe(({ mutations }, previous) => {
+      if (mutations.length > previous.mutations.length) this.members.includeOwnRecords();
+    });
     mirrors.getView('agents').store.subscribe(({ recordsById }) => {
       const agent = recordsById.get(agentId);
       this.members.setManagedStore(agent?.role === 'manager' ? agent.storeId : null);

@@ -39,6 +39,11 @@ export class StoreMembers {
     if (storeId) this.stopListener = this.watchMembers(storeId);
   }
 
+  /** Ends a filter on one colleague, which would hide the manager's own records. */
+  includeOwnRecords(): void {
+    if (this.store.getState().scope.kind === 'agent') this.store.setState({ scope: OWN_SCOPE });
+  }
+
   private watchMembers(storeId: string): () => void {
     const membersById = new Map<string, Agent>();
     return watchDocuments<Agent>(
