@@ -4,11 +4,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { lazy } from 'react';
 
+import * as listingRowModule from '@/components/listing/ListingRow';
 import { getShanghaiDay } from '@/domain/time';
+import * as queries from '@/lib/api/queries';
 
 import { fillField, launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
 import { buildListing } from '../support/builders';
+import { launchIsolatedApp } from '../support/isolatedApp';
+import { setUpRules } from '../support/rules';
 import { postWebhook, setFault } from '../support/sandbox';
 import { waitUntil } from '../support/waitUntil';
 
@@ -222,4 +226,47 @@ test('shows the detail while the map module loads', async () => {
   await launchApp({ agentId, url: `/listings/${id}`, services: { PinMap } });
 
   expect(await screen.findByRole('heading', { name: 'Riverside Garden' })).toBeVisible();
+});
+
+describe('cost of the list', () => {
+  // No trigger runs in this project, so a listing changes only when the test changes it.
+  const rules = setUpRules();
+
+  async function launchWithListings(url: string) {
+    const { id: agentId } = await rules.seedAgent();
+    const [listing] = await Promise.all(
+      ['Maple Court', 'Harbour Lofts'].map((community) =>
+        rules.seedRecord('listings', buildListing({ agentId, community })),
+      ),
+    );
+    const { closeApp } = await launchIsolatedApp(rules.db.projectId, { agentId, url });
+    return { listing, closeApp };
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('renders only the row of a changed listing', async () => {
+    const renderRow = jest.spyOn(listingRowModule, 'ListingRow');
+    const { listing, closeApp } = await launchWithListings('/listings');
+    await screen.findAllByText(/0 views/);
+    renderRow.mockClear();
+
+    await rules.seedRecord('listings', { ...listing, community: 'Oak Court' });
+    await screen.findByText('Oak Court');
+
+    expect(renderRow.mock.calls.map(([props]) => props.listing.id)).toEqual([listing.id]);
+    await closeApp();
+  });
+
+  test('opens without a query of its own', async () => {
+    const { closeApp } = await launchWithListings('/me');
+    await screen.findByText('Chen Jing');
+    const querySpies = [jest.spyOn(queries, 'fetchDocuments'), jest.spyOn(queries, 'watchDocuments')];
+
+    await pressControl('Listings');
+    await screen.findAllByText(/0 views/);
+
+    expect(querySpies.flatMap(({ mock }) => mock.calls)).toEqual([]);
+    await closeApp();
+  });
 });
