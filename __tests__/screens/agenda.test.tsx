@@ -104,6 +104,16 @@ test('moves a viewing that is done before its start to the present', async () =>
   expect((await backend.readDocument(`viewings/${id}`)).startAt).toBeLessThanOrEqual(Date.now());
 });
 
+test("names the status of a viewing's listing that is no longer published", async () => {
+  const { agentId, listingId, seedViewing } = await setUpAgenda();
+  const { id } = await seedViewing(TOMORROW_AT_TEN_MS);
+  await backend.db.doc(`listings/${listingId}`).update({ status: 'traded' });
+
+  await launchApp({ agentId, url: `/agenda/viewing?id=${id}` });
+
+  expect(await screen.findByText(/^Traded · /)).toBeVisible();
+});
+
 describe('reminders', () => {
   async function openScheduledViewing() {
     const { agentId, seedViewing } = await setUpAgenda();
