@@ -121,3 +121,36 @@ test('keeps the ledger invariants over clicks, duplicates, top-ups, pauses and m
 
   await fc.assert(property, { numRuns: 20 });
 });
+
+test('keeps each wallet exact when concurrent requests share commits across wallets', async () => {
+  const initialBalanceFen = 700;
+  const request = fc.array(fc.record({ walletIndex: fc.nat(2), clickNumber: fc.nat(20) }), {
+    minLength: 1,
+    maxLength: 4,
+  });
+  const property = fc.asyncProperty(fc.array(request, { minLength: 2, maxLength: 10 }), async (requests) => {
+    const backend = createIsolatedBackend();
+    const advertisers = await Promise.all(
+      [0, 1, 2].map(() => seedAdvertiser(backend, { balanceFen: initialBalanceFen })),
+    );
+    const promotionIds = await Promise.all(advertisers.map((advertiser) => advertiser.seedPromotion()));
+    const processor = new ClickProcessor(backend.dependencies);
+    const batches = requests.map((samples) =>
+      samples.map(({ walletIndex, clickNumber }) =>
+        buildClick(promotionIds[walletIndex], { portalClickId: `C-${walletIndex}-${clickNumber}` }),
+      ),
+    );
+
+    await Promise.all(batches.map((batch) => processor.processClicks(batch)));
+
+    for (const [index, advertiser] of advertisers.entries()) {
+      const clicks = batches.flat().filter(({ promotionId }) => promotionId === promotionIds[index]);
+      const charges = await advertiser.listCharges();
+      expect(charges).toHaveLength(new Set(clicks.map(({ portalClickId }) => portalClickId)).size);
+      expect(await advertiser.readBalanceFen()).toBe(initialBalanceFen - sumAmounts(charges));
+      expect(sumAmounts(charges)).toBeLessThanOrEqual(initialBalanceFen);
+    }
+  });
+
+  await fc.assert(property, { numRuns: 10 });
+});
