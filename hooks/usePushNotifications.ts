@@ -1,4 +1,5 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -8,12 +9,15 @@ import { callFunction } from '@/lib/api/callables';
 import { openAppUrl } from '@/lib/navigation';
 import { useServices } from '@/lib/services/context';
 import { usePushOffer } from '@/lib/stores/pushOffer';
+import type { Account } from '@/lib/sync/account';
 
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useConnection';
 
 const DEVICE_TOKEN_QUERY_KEY = ['deviceToken'];
 const WAS_OFFERED_STORAGE_KEY = 'wasPushPermissionOffered';
+/** A key of the device, because it must outlast the account's storage. */
+const NEEDS_REVOCATION_STORAGE_KEY = 'menpai/needsTokenRevocation';
 const UNREGISTER_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** The token is read again on each return to the foreground, because it rotates and the permission can change. */
@@ -84,19 +88,24 @@ export function useUnregisterDevice(): () => Promise<void> {
 }
 
 /**
- * Invalidates the device token while nobody is signed in, because the server keeps it after an offline sign-out.
- * Android's call needs the network, so it is repeated at each start and on each reconnection.
+ * Invalidates the device token after a session, because the server keeps it when the sign-out is offline. Android's
+ * call needs the network, so it is repeated at each start and on each reconnection until it succeeds.
  */
-export function useDeviceTokenRevocation(isSignedOut: boolean): void {
+export function useDeviceTokenRevocation(account: Account | null | undefined): void {
   const { network, notifications } = useServices();
   useEffect(() => {
-    if (!isSignedOut) return;
-    function revokeToken(): void {
-      notifications.revokeDeviceToken().catch(() => undefined);
+    if (account) AsyncStorage.setItem(NEEDS_REVOCATION_STORAGE_KEY, 'true').catch(() => undefined);
+    if (account !== null) return;
+
+    async function revokeToken(): Promise<void> {
+      if (!(await AsyncStorage.getItem(NEEDS_REVOCATION_STORAGE_KEY))) return;
+      await notifications.revokeDeviceToken();
+      await AsyncStorage.removeItem(NEEDS_REVOCATION_STORAGE_KEY);
     }
-    revokeToken();
-    return network.subscribe(({ isOnline }, previous) => {
-      if (isOnline && !previous.isOnline) revokeToken();
+
+    revokeToken().catch(() => undefined);
+    return network.subscribe(({ isOnline }) => {
+      if (isOnline) revokeToken().catch(() => undefined);
     });
-  }, [isSignedOut, network, notifications]);
+  }, [account, network, notifications]);
 }

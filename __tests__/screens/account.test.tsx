@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { router } from 'expo-router';
 import { readSheet } from 'read-excel-file/node';
@@ -147,7 +147,7 @@ describe('settings', () => {
 
     await setOnline(true);
 
-    expect(device.notifications.state.deviceToken).not.toBe(deviceToken);
+    await waitFor(() => expect(device.notifications.state.deviceToken).not.toBe(deviceToken));
   });
 
   test('warns of unsent drafts before sign-out', async () => {

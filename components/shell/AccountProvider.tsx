@@ -20,7 +20,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   const services = useServices();
   const [queryClient] = useState(createQueryClient);
   const [account, setAccount] = useState<Account | null>();
-  useDeviceTokenRevocation(account === null);
+  useDeviceTokenRevocation(account);
 
   useEffect(() => {
     const dependencies = { ...services, keyValueStorage: AsyncStorage, generateId: randomUUID };
