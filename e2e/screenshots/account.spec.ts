@@ -1,6 +1,6 @@
 import { backend } from '@/__tests__/support/backend';
 
-import { fillField, getControl, getText } from '../support/preview';
+import { fillField, getControl, getText, waitForBalance } from '../support/preview';
 import { defineScene } from '../support/scene';
 
 const CLIENT_ROWS = [
@@ -23,14 +23,14 @@ async function previewRows(page, t) {
 
 const importScene = { url: '/spreadsheets/import?recordType=clients', seedData: seedNewAgent };
 
-defineScene('home', { prepareScreen: (page) => getText(page, /^¥[\d,]+\.\d\d$/).waitFor() });
+defineScene('home', { prepareScreen: waitForBalance });
 defineScene('home-new-agent', {
   seedData: seedNewAgent,
   prepareScreen: (page, t) => getText(page, t('home.firstSteps.title')).waitFor(),
 });
 defineScene('home-offline', {
   async prepareScreen(page) {
-    await getText(page, /^¥[\d,]+\.\d\d$/).waitFor();
+    await waitForBalance(page);
     await page.context().setOffline(true);
   },
 });
@@ -39,12 +39,12 @@ defineScene('search-results', {
   url: '/search',
   prepareScreen: (page, t) => fillField(page, t('home.search.placeholder'), '林'),
 });
-defineScene('me', { url: '/me' });
+defineScene('me', { url: '/me', prepareScreen: waitForBalance });
 defineScene('profile-card', { url: '/profile/card' });
 defineScene('profile-edit', { url: '/profile/edit' });
 defineScene('settings', { url: '/settings' });
 defineScene('settings-notifications', { url: '/settings/notifications' });
-defineScene('delete-account', { url: '/settings/delete-account' });
+defineScene('delete-account', { url: '/settings/delete-account', prepareScreen: waitForBalance });
 defineScene('delete-account-code', {
   url: '/settings/delete-account',
   seedData: seedNewAgent,

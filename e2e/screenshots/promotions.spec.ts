@@ -3,7 +3,7 @@ import { buildRecordFields } from '@/__tests__/support/builders';
 import { postClick, seedAdvertiser } from '@/__tests__/support/promotionBackend';
 import { setFault } from '@/__tests__/support/sandbox';
 
-import { fillField, getControl, getText } from '../support/preview';
+import { fillField, getControl, getText, waitForBalance } from '../support/preview';
 import { defineScene } from '../support/scene';
 
 const RENTAL_SETUP_URL = '/promotions/setup?listingId=ginkgo-lane';
@@ -67,7 +67,7 @@ defineScene('wallet-low-balance', {
     return { agentId };
   },
 });
-defineScene('top-up', { url: '/wallet/top-up' });
+defineScene('top-up', { url: '/wallet/top-up', prepareScreen: waitForBalance });
 
 for (const status of ['pending', 'paid', 'failed'] as const) {
   defineScene(`payment-${status}`, {

@@ -27,6 +27,11 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).last();
 }
 
+/** A balance shows a dash, not a skeleton, until it has loaded. */
+export function waitForBalance(page: Page) {
+  return getText(page, /^¥[\d,]+\.\d\d$/).waitFor();
+}
+
 export function fillField(page: Page, label: string, text: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
 }
