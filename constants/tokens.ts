@@ -6,6 +6,7 @@ const lightPalette = {
   page: '#F7F7FA',
   surface: '#FFFFFF',
   sunken: '#F1F1F5',
+  elevated: '#FFFFFF',
   border: '#E7E7ED',
   primary: '#12121A',
   secondary: '#4B4B58',
@@ -45,6 +46,7 @@ const darkPalette: Palette = {
   page: '#101116',
   surface: '#1A1B23',
   sunken: '#23252F',
+  elevated: '#3A3D4D',
   border: '#2B2D39',
   primary: '#F2F3F7',
   secondary: '#B9BCC9',
@@ -98,3 +100,5 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 1.6;
+/** For text in a cell of fixed width, which cannot wrap. */
+export const COMPACT_FONT_SCALE = 1.15;

@@ -1,5 +1,6 @@
 import { formatDate, formatDayAndTime, formatTimeAgo } from '@/lib/format/dates';
 import { formatAmount, formatAmountShort, formatBudget, formatFen } from '@/lib/format/money';
+import { preventBreaksInFacts } from '@/lib/format/text';
 
 import { NOW_MS } from '../support/builders';
 
@@ -17,6 +18,21 @@ test.each([
   [99_999_999, 'zh', '1亿'],
 ])('shortens %d yuan in %s to %s', (yuan, language, expectedText) => {
   expect(formatAmountShort(yuan, language)).toBe(expectedText);
+});
+
+test.each([
+  ['a short English fact', '3 rooms · 8 Jan', '3\u00a0rooms\u00a0· 8\u00a0Jan'],
+  ['a range and its Chinese unit', 'VR · 550–680万', 'VR\u00a0· 550\u2060–\u2060680\u2060万'],
+])('prevents line breaks inside %s', (_description, text, expectedText) => {
+  expect(preventBreaksInFacts(text)).toBe(expectedText);
+});
+
+test('lets a long fact wrap', () => {
+  expect(preventBreaksInFacts('Today · Wants a high floor')).toBe('Today\u00a0· Wants a high floor');
+});
+
+test('leaves text without facts unchanged', () => {
+  expect(preventBreaksInFacts('周先生 called')).toBe('周先生 called');
 });
 
 test('formats fen with two decimals', () => {

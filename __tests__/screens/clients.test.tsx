@@ -46,7 +46,7 @@ test('searches by the last four digits and counts the results by stage', async (
   await screen.findByRole('button', { name: 'New 2' });
 
   await pressControl('Search');
-  await fillField('Name, last four digits or notes', '4821');
+  await fillField('Name, phone or notes', '4821');
 
   expect(screen.getByRole('button', { name: 'New 1' })).toBeVisible();
   expect(screen.queryByText('Ms Lin')).toBeNull();
@@ -62,7 +62,7 @@ test("closes the search on Android's back button", async () => {
 
   act(() => void pressBack());
 
-  expect(screen.queryByLabelText('Name, last four digits or notes')).toBeNull();
+  expect(screen.queryByLabelText('Name, phone or notes')).toBeNull();
 });
 
 test('filters by stage', async () => {

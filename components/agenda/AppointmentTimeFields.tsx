@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField } from '../ui/DateTimeField';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 
 interface AppointmentTimeFieldsProps {
   valueMs: number;
@@ -14,8 +14,12 @@ export function AppointmentTimeFields({ minimumMs, ...field }: AppointmentTimeFi
   const { t } = useTranslation();
   return (
     <Row gap="sm" align="flex-start">
-      <DateTimeField {...field} fill mode="date" label={t('agenda.date')} minimumMs={minimumMs} />
-      <DateTimeField {...field} fill mode="time" label={t('agenda.time')} />
+      <Column style={{ flex: 3 }}>
+        <DateTimeField {...field} mode="date" label={t('agenda.date')} minimumMs={minimumMs} />
+      </Column>
+      <Column style={{ flex: 2 }}>
+        <DateTimeField {...field} mode="time" label={t('agenda.time')} />
+      </Column>
     </Row>
   );
 }

@@ -71,7 +71,7 @@ export function CostFields({ form }: { form: PurchaseForm }): ReactNode {
             name="areaM2"
             label={t('property.fields.areaM2')}
             placeholder={`≤ ${SMALL_HOME_MAX_AREA_M2}`}
-            suffix="m²"
+            suffix={t('property.units.area')}
             fill
           />
         )}

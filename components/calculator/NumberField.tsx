@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldPathByValue } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { PurchaseFormValues } from '@/domain/calculator/purchaseForm';
+import { getPriceAffixes } from '@/lib/format/money';
+import { useLanguage } from '@/lib/i18n';
 
 import { FormTextField } from '../ui/FormTextField';
 import type { TextFieldProps } from '../ui/TextField';
@@ -19,6 +20,6 @@ export function NumberField({ form, ...props }: NumberFieldProps): ReactNode {
 }
 
 export function PriceField(props: NumberFieldProps): ReactNode {
-  const { t } = useTranslation();
-  return <NumberField {...props} suffix={t(`property.units.${props.form.priceUnit}`)} />;
+  const language = useLanguage();
+  return <NumberField {...props} {...getPriceAffixes(props.form.priceUnit, language)} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palettes, radius } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, spacing, palettes, radius } from '@/constants/tokens';
 import { formatFenShort } from '@/lib/format/money';
 
 import { Badge } from '../ui/Badge';
@@ -29,14 +29,20 @@ function formatResult(amountFen: number | undefined): string {
 
 function LegendRow({ slice }: { slice: DonutSlice }): ReactNode {
   return (
-    <Row gap="xxs" justify="space-between" wrap accessible>
+    <Row wrap accessible style={styles.legendRow}>
       <Row gap="sm">
         <View style={[styles.dot, { backgroundColor: slice.color }]} />
         <Text variant="secondary" color="onFill">
           {slice.label}
         </Text>
       </Row>
-      <Text variant="bodyStrong" color="onFill">
+      <Text
+        variant="bodyStrong"
+        color="onFill"
+        align="right"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.legendValue}
+      >
         {formatResult(slice.amountFen)}
       </Text>
     </Row>
@@ -80,5 +86,7 @@ export function ResultCard({ label, amountFen, note, subject, slices, children }
 
 const styles = StyleSheet.create({
   subject: { maxWidth: '50%' },
+  legendRow: { columnGap: spacing.sm },
+  legendValue: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { radius, sizes, spacing } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, radius, sizes, spacing } from '@/constants/tokens';
 import { groupByYear, MONTHS_PER_YEAR, sumInstallments, type Installment } from '@/domain/calculator/mortgage';
 import { formatFen } from '@/lib/format/money';
 import { createStyles } from '@/lib/theme';
@@ -13,12 +13,12 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const COLUMNS = ['month', 'payment', 'principal', 'interest', 'balance'] as const;
-const COLUMN_WEIGHTS = [3, 7, 7, 7, 9];
+const COLUMN_WEIGHTS = [2.5, 7, 7, 7, 9];
 
 function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="xxs" accessible>
+    <Row gap="sm" accessible>
       {cells.map((cell, index) => (
         <Text
           key={COLUMNS[index]}
@@ -27,6 +27,7 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }):
           align={index === 0 ? undefined : 'right'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={[styles.cell, { flex: COLUMN_WEIGHTS[index] }]}
         >
           {cell}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { COMPACT_FONT_SCALE } from '@/constants/tokens';
+
 import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/Progress';
 import { Text } from '../ui/Text';
@@ -22,6 +24,7 @@ export function BarRow({ label, fraction, value, note, isHighlighted }: BarRowPr
         variant={isHighlighted ? 'secondaryStrong' : 'secondary'}
         color={isHighlighted ? 'brand' : 'secondary'}
         numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -29,14 +32,29 @@ export function BarRow({ label, fraction, value, note, isHighlighted }: BarRowPr
       <Column fill aria-hidden>
         <ProgressBar progress={fraction} />
       </Column>
-      <Text variant="secondaryStrong" align="right" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+      <Text
+        variant="secondaryStrong"
+        align="right"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.value}
+      >
         {value}
       </Text>
-      <Text variant="caption" color="tertiary" align="right" numberOfLines={1} adjustsFontSizeToFit style={styles.note}>
+      <Text
+        variant="caption"
+        color="tertiary"
+        align="right"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.note}
+      >
         {note}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ label: { width: '24%' }, value: { width: '21%' }, note: { width: '15%' } });
+const styles = StyleSheet.create({ label: { width: '27%' }, value: { width: '22%' }, note: { width: '15%' } });

@@ -37,8 +37,8 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
         <Row gap="md">
           <Avatar name={name} />
           <Column gap="xs" fill>
-            <Row gap="sm">
-              <Row gap="sm" fill>
+            <Row gap="sm" align="baseline">
+              <Row gap="xs" wrap fill>
                 <Text variant="bodyStrong" numberOfLines={1}>
                   {name}
                 </Text>

@@ -100,5 +100,12 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 56 },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 56,
+    paddingVertical: spacing.xs,
+  },
 }));

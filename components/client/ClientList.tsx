@@ -47,7 +47,7 @@ function ClientCard({ client }: { client: Client }): ReactNode {
               </Text>
               <ClientStageBadge stage={client.stage} />
             </Row>
-            <Text variant="secondary" color="secondary" numberOfLines={1}>
+            <Text variant="secondary" color="secondary" numberOfLines={2}>
               {needs}
             </Text>
             <Row gap="sm" wrap>

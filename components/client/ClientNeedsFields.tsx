@@ -7,7 +7,7 @@ import { LISTING_KINDS } from '@/domain/listings/listing';
 import { parsePrice } from '@/domain/parsing/numbers';
 import { getInputPriceUnit } from '@/domain/parsing/priceUnit';
 import { useProfile } from '@/hooks/useProfile';
-import { formatPrice } from '@/lib/format/money';
+import { getPriceAffixes, formatPrice } from '@/lib/format/money';
 import { useLanguage } from '@/lib/i18n';
 import { translateFieldError } from '@/lib/i18n/errorMessages';
 
@@ -37,7 +37,7 @@ function BudgetField({ control, name }: ClientFieldProps & { name: 'budgetMin' |
       control={control}
       name={name}
       label={t(`clients.fields.${name}`)}
-      suffix={t(`property.units.${kind === 'rent' ? 'rent' : unit}`)}
+      {...getPriceAffixes(kind === 'rent' ? 'rent' : unit, language)}
       hint={yuan && unit === 'yuan' ? formatPrice(yuan, kind, language) : undefined}
       inputMode="decimal"
       fill

@@ -10,7 +10,6 @@ import { getCoverUrl } from '@/domain/listings/listing';
 import { useMatchingListings } from '@/hooks/useClients';
 import { useIsOwner } from '@/hooks/useScope';
 import { formatListingName, formatListingPrice } from '@/lib/format/listing';
-import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
 
 import { ChipScroller } from '../ui/Chip';
@@ -21,11 +20,14 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const MAX_TILE_COUNT = 6;
+/** A tile has room for one reason. The full list of matches shows them all. */
+const BUDGET_REASONS = ['withinBudget', 'underBudget', 'overBudget'];
 
 function MatchTile({ match }: { match: ListingMatch }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { listing } = match;
+  const { listing, reasons } = match;
+  const mainReason = reasons.find((reason) => BUDGET_REASONS.includes(reason)) ?? reasons[0];
   const name = formatListingName(listing, language);
 
   return (
@@ -35,9 +37,11 @@ function MatchTile({ match }: { match: ListingMatch }): ReactNode {
       <Text variant="secondary" color="secondary" numberOfLines={1}>
         {name}
       </Text>
-      <Text variant="caption" color={match.reasons.includes('overBudget') ? 'warning' : 'success'}>
-        {joinFacts(match.reasons.map((reason) => t(`clients.reasons.${reason}`)))}
-      </Text>
+      {mainReason && (
+        <Text variant="caption" color={mainReason === 'overBudget' ? 'warning' : 'success'} numberOfLines={1}>
+          {t(`clients.reasons.${mainReason}`)}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -19,7 +19,7 @@ export function DealChecklist({ deal, isEditable }: { deal: Deal; isEditable: bo
         <StageChecklist key={stage} deal={deal} stage={stage} isEditable={isEditable} />
       ))}
       <Button
-        variant="secondary"
+        variant="tinted"
         size="small"
         icon={isExpanded ? 'chevronUp' : 'listChecks'}
         label={t(isExpanded ? 'deals.checklist.collapse' : 'deals.checklist.expand')}

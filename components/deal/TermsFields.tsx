@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getLegalDepositLimit, LEGAL_DEPOSIT_PERCENT } from '@/domain/deals/terms';
 import { COMMISSION_MODES, formatCommissionInput, type TermsFormValues } from '@/domain/deals/termsForm';
-import { formatAmount, formatYuan } from '@/lib/format/money';
+import { getPriceAffixes, formatAmount, formatYuan } from '@/lib/format/money';
 import { useLanguage } from '@/lib/i18n';
 
 import { Card } from '../ui/Card';
@@ -22,12 +22,12 @@ function PriceFields({ form: { control, kind, priceUnit, terms } }: { form: Term
   const { t } = useTranslation();
   const language = useLanguage();
   const hasLoan = useController({ control, name: 'hasLoan' }).field;
-  const amountProps = { control, inputMode: 'decimal', suffix: t(`property.units.${priceUnit}`), fill: true } as const;
+  const amountProps = { control, inputMode: 'decimal', fill: true, ...getPriceAffixes(priceUnit, language) } as const;
   const depositLimit = terms && kind === 'sale' ? getLegalDepositLimit(terms.price) : Infinity;
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
+      <Row gap="sm" align="flex-start">
         <FormTextField {...amountProps} name="price" label={t(`deals.price.${kind}`)} />
         <FormTextField
           {...amountProps}
@@ -60,6 +60,7 @@ function PriceFields({ form: { control, kind, priceUnit, terms } }: { form: Term
 
 function CommissionFields({ form: { control, kind, terms } }: { form: TermsForm }): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const mode = useController({ control, name: 'commissionMode' }).field;
   const commission = useController({ control, name: 'commission' }).field;
   const isPercent = mode.value === 'percent';
@@ -84,7 +85,7 @@ function CommissionFields({ form: { control, kind, terms } }: { form: TermsForm 
         label={t(isPercent ? `deals.commissionRate.${kind}` : 'deals.commissionAmount')}
         hint={terms && isPercent ? t('deals.commissionHint', { amount: formatYuan(terms.commission) }) : undefined}
         inputMode="decimal"
-        suffix={isPercent ? '%' : t('property.units.yuan')}
+        {...(isPercent ? { suffix: '%' } : getPriceAffixes('yuan', language))}
       />
     </Card>
   );

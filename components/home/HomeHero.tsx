@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '@/constants/tokens';
 import { getRegionName } from '@/domain/regions';
 import { getDayStartMs, getShanghaiDay, HOUR_MS } from '@/domain/time';
 import { useNow } from '@/hooks/useNow';
@@ -41,7 +41,13 @@ export function HomeHero(): ReactNode {
         <Avatar name={name} photoUrl={photoUrl} isOnFill />
       </Touchable>
       <Column fill>
-        <Text variant="price" color="onFill" role="heading" numberOfLines={2}>
+        <Text
+          variant="price"
+          color="onFill"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {t(`home.greetings.${dayPart}`, { name })}
         </Text>
         <Text variant="secondary" color="onFill" numberOfLines={1}>

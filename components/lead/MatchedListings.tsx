@@ -38,7 +38,7 @@ export function MatchedListings({ listings }: { listings: Listing[] }): ReactNod
             <Text variant="bodyStrong" numberOfLines={1}>
               {formatListingName(listing, language)}
             </Text>
-            <Text variant="secondary" color="tertiary" numberOfLines={1}>
+            <Text variant="secondary" color="tertiary" numberOfLines={2}>
               {formatListingSize(listing, language)}
             </Text>
           </Column>

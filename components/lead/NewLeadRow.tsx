@@ -28,7 +28,7 @@ export function NewLeadRow({ lead, nowMs }: { lead: Lead; nowMs: number }): Reac
       subtitle={joinFacts([
         formatBudget(lead, language),
         matchCount > 0 && t('leads.matchCount', { count: matchCount }),
-        formatTimeAgo(lead.pushedAt, nowMs, language).replaceAll(' ', '\u00a0'),
+        formatTimeAgo(lead.pushedAt, nowMs, language),
       ])}
       onPress={() => router.navigate('/clients?tab=leads')}
       control={<Button label={t('leads.claim')} size="small" disabled={!isOnline} onPress={claimAndOpen} />}

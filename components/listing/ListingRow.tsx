@@ -10,7 +10,7 @@ import { useListingCounters } from '@/hooks/useListings';
 import { formatTimer } from '@/lib/format/dates';
 import { formatListingFacts, formatListingName, formatListingPrice } from '@/lib/format/listing';
 import { formatNumber, formatPricePerM2 } from '@/lib/format/money';
-import { joinFacts } from '@/lib/format/text';
+import { preventBreaksInFacts, joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
 
 import { PromotionBadge } from '../promotion/PromotionBadge';
@@ -46,9 +46,11 @@ function CounterSummary({ listingId }: { listingId: string }): ReactNode {
   const { t } = useTranslation();
   const counters = useListingCounters(listingId);
   if (!counters) return null;
-  return joinFacts(
-    (['views', 'clicks', 'leads'] as const).map((name) =>
-      t(`listings.counts.${name}`, { count: counters[name], total: formatNumber(counters[name]) }),
+  return preventBreaksInFacts(
+    joinFacts(
+      (['views', 'clicks', 'leads'] as const).map((name) =>
+        t(`listings.counts.${name}`, { count: counters[name], total: formatNumber(counters[name]) }),
+      ),
     ),
   );
 }
@@ -76,7 +78,7 @@ export function ListingRow({ listing }: { listing: Listing }): ReactNode {
             <Text variant="section" numberOfLines={1}>
               {name}
             </Text>
-            <Text variant="secondary" color="secondary" numberOfLines={1}>
+            <Text variant="secondary" color="secondary" numberOfLines={2}>
               {facts}
             </Text>
             <Row gap="xs" wrap>

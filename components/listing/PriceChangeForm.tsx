@@ -9,7 +9,7 @@ import { formatPriceInput } from '@/domain/parsing/numbers';
 import { getInputPriceUnit } from '@/domain/parsing/priceUnit';
 import { useAccount } from '@/hooks/useAccount';
 import { formatListingField } from '@/lib/format/listingFields';
-import { formatPrice, formatPricePerM2 } from '@/lib/format/money';
+import { getPriceAffixes, formatPrice, formatPricePerM2 } from '@/lib/format/money';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
 
@@ -65,7 +65,7 @@ export function PriceChangeForm({ listing, onSaved }: { listing: Listing; onSave
         name="price"
         label={t('listings.price.new')}
         hint={t('listings.price.current', { price: currentPrice })}
-        suffix={t(`property.units.${listing.kind === 'rent' ? 'rent' : unit}`)}
+        {...getPriceAffixes(listing.kind === 'rent' ? 'rent' : unit, language)}
         inputMode="decimal"
         autoFocus
         selectTextOnFocus

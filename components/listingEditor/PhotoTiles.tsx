@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import type { ListingPhoto } from '@/domain/listings/listingMedia';
 import { useConnectionStatus } from '@/hooks/useConnection';
 import { useRetryUploads } from '@/hooks/useRetryUploads';
@@ -65,7 +65,7 @@ export function AddPhotoTile({ icon, label, onPress }: LabeledAction & { icon: I
   return (
     <Touchable label={label} aria-busy={isPending} onPress={runAction} style={[styles.tile, styles.addTile]}>
       {isPending ? <ActivityIndicator color={colors.brand} /> : <Icon name={icon} size={22} color="brand" />}
-      <Text variant="captionStrong" color="brand" numberOfLines={1}>
+      <Text variant="captionStrong" color="brand" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

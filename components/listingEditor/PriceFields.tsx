@@ -6,7 +6,7 @@ import { readListingContent } from '@/domain/listings/listingForm';
 import { getRegionName } from '@/domain/regions';
 import { useListingFormValues } from '@/hooks/useListingEditor';
 import { useDistrictAverage } from '@/hooks/useMarketStats';
-import { formatPrice, formatPricePerM2 } from '@/lib/format/money';
+import { getPriceAffixes, formatPrice, formatPricePerM2 } from '@/lib/format/money';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
 
@@ -42,7 +42,7 @@ export function PriceFields({ form }: SectionProps): ReactNode {
           form={form}
           name="price"
           keyboardType="decimal-pad"
-          suffix={t(`property.units.${kind === 'rent' ? 'rent' : values.salePriceUnit}`)}
+          {...getPriceAffixes(kind === 'rent' ? 'rent' : values.salePriceUnit, language)}
         />
       </Row>
       {summary !== '' && (

@@ -8,13 +8,13 @@ import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { translateFieldError } from '@/lib/i18n/errorMessages';
 
+import { AppointmentTimeFields } from '../agenda/AppointmentTimeFields';
 import { ListingPickerSheet } from '../listing/ListingPickerSheet';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { toggleValue } from '../ui/Chip';
-import { DateTimeField } from '../ui/DateTimeField';
 import { FieldError } from '../ui/Field';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { LiveListingRow } from './LiveListingRow';
@@ -36,19 +36,7 @@ export function LiveScheduleField({ control }: { control: Control<LiveForm> }): 
         value={scheduledAt === null ? 'now' : 'later'}
         onChange={(mode) => onChange(mode === 'now' ? null : (scheduledAt ?? suggestedMs))}
       />
-      {scheduledAt !== null && (
-        <Row gap="md" align="flex-start">
-          <DateTimeField
-            fill
-            mode="date"
-            label={t('live.date')}
-            valueMs={scheduledAt}
-            minimumMs={nowMs}
-            onChange={onChange}
-          />
-          <DateTimeField fill mode="time" label={t('live.time')} valueMs={scheduledAt} onChange={onChange} />
-        </Row>
-      )}
+      {scheduledAt !== null && <AppointmentTimeFields valueMs={scheduledAt} minimumMs={nowMs} onChange={onChange} />}
       <FieldError message={translateFieldError(t, fieldState.error)} />
     </>
   );

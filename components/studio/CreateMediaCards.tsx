@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { spacing, type Tone } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, spacing, type Tone } from '@/constants/tokens';
 import { MAX_QUALITY_POINTS } from '@/domain/listings/quality';
 import { useIsOnline } from '@/hooks/useConnection';
 import { openTourEditor } from '@/lib/studio/routes';
@@ -28,8 +28,10 @@ function CreateCard({
       <Card gap="sm" style={{ flexGrow: 1, padding: spacing.md, paddingRight: spacing.xs }}>
         <IconTile icon={icon} tone={tone} />
         <Column>
-          <Text variant="bodyStrong">{action.label}</Text>
-          <Text variant="caption" color="tertiary">
+          <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {action.label}
+          </Text>
+          <Text variant="caption" color="tertiary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {note}
           </Text>
         </Column>

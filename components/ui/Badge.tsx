@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { radius, spacing, type Tone } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, radius, spacing, type Tone } from '@/constants/tokens';
 import { createStyles, useTheme } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -26,7 +26,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: isFilled ? colors[tone] : colors[`${tone}Tint`] }]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <Text variant="captionStrong" color={foreground} numberOfLines={1}>
+      <Text
+        variant="captionStrong"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={tone === 'scrim' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Row>
@@ -42,7 +47,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
     <View style={styles.count}>
-      <Text variant="captionStrong" color="onFill" align="center">
+      <Text variant="captionStrong" color="onFill" align="center" allowFontScaling={false}>
         {formatCount(count)}
       </Text>
     </View>

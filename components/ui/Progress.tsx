@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { radius, spacing, type ColorName } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, radius, spacing, type ColorName } from '@/constants/tokens';
 import { useTheme } from '@/lib/theme';
 
 import type { Option } from './Chip';
@@ -81,7 +81,8 @@ export function StageStepper<Value extends string>({ stages, value, onChange }: 
               color={isCurrent ? 'brand' : 'tertiary'}
               align="center"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {stage.label}
             </Text>
@@ -94,7 +95,7 @@ export function StageStepper<Value extends string>({ stages, value, onChange }: 
             aria-selected={isCurrent}
             hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
             onPress={() => onChange(stage.value)}
-            style={styles.stage}
+            style={[styles.stage, styles.pressableStage]}
           >
             {content}
           </Touchable>
@@ -111,5 +112,6 @@ export function StageStepper<Value extends string>({ stages, value, onChange }: 
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: radius.pill },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  stage: { flexGrow: 1, flexShrink: 1, minWidth: 40, gap: 6 },
+  stage: { flexGrow: 1, flexShrink: 1, gap: 6 },
+  pressableStage: { minWidth: 40 },
 });

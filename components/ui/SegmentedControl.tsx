@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { radius, shadows, sizes, spacing } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, radius, shadows, sizes, spacing } from '@/constants/tokens';
 import { createStyles } from '@/lib/theme';
 
 import { CountBadge } from './Badge';
@@ -37,6 +37,9 @@ export function SegmentedControl<Value extends string | number>({
             variant="bodyStrong"
             color={option.value === value ? 'primary' : 'tertiary'}
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.label}
           >
             {option.label}
@@ -60,6 +63,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control - 3,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.control },
+  selected: { backgroundColor: colors.elevated, boxShadow: shadows.control },
   label: { fontSize: 14 },
 }));

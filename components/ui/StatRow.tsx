@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '@/constants/tokens';
 import { useTheme } from '@/lib/theme';
 
 import { Row } from './Layout';
@@ -25,6 +25,7 @@ function StatCell({ stat: { label, value, onPress }, isOnFill }: { stat: Stat; i
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {value ?? '–'}
       </Text>

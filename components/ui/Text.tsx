@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/constants/tokens';
+import { preventBreaksInFacts } from '@/lib/format/text';
 import { useTheme } from '@/lib/theme';
 
 interface TextProps extends NativeTextProps {
@@ -11,7 +12,7 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Shrinks inside a row, so that long text wraps or truncates instead of pushing its neighbours out. */
-export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps): ReactNode {
+export function Text({ variant = 'body', color = 'primary', align, style, children, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
   const textStyle = { color: colors[color], textAlign: align, flexShrink: 1 };
   // iOS scales only the font, so a fixed line height in a frame that was rounded down would shrink it to 4 pt.
@@ -21,6 +22,8 @@ export function Text({ variant = 'body', color = 'primary', align, style, ...pro
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], textStyle, fittedStyle, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' && props.numberOfLines !== 1 ? preventBreaksInFacts(children) : children}
+    </NativeText>
   );
 }

@@ -13,7 +13,7 @@ import { useLanguage } from '@/lib/i18n';
 import { createStyles } from '@/lib/theme';
 
 import { ListingSummaryRow } from '../listing/ListingSummaryRow';
-import { Row } from '../ui/Layout';
+import { Divider, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
@@ -60,6 +60,7 @@ export function ChargeRow({ row }: { row: ChargeHistoryRow }): ReactNode {
     <View>
       {row.isFirstOfDay && <DayHeader row={row} />}
       <View style={[styles.row, row.isFirstOfDay && styles.firstRow, row.isLastOfDay && styles.lastRow]}>
+        {!row.isFirstOfDay && <Divider />}
         {listing ? (
           <ListingSummaryRow listing={listing} {...content} />
         ) : (
@@ -76,11 +77,16 @@ const useStyles = createStyles((colors) => ({
     // Cancels the gap that `ResourceList` puts between items.
     marginBottom: -spacing.md,
     paddingHorizontal: 14,
-    borderWidth: 1,
-    borderTopWidth: 0,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { marginBottom: spacing.xs, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  lastRow: {
+    marginBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 }));

@@ -41,9 +41,9 @@ test('returns a missed call from the card', async ({ page, browser }) => {
   await getControl(buyerPage, 'Call, and the agent misses it').click();
   await openApp(page, { agentId, url: '/chats' });
   await getControl(page, 'Calls', 'tab').click();
-  await expect(getText(page, /^Missed call/)).toBeVisible();
+  await expect(getText(page, /^Missed\scall/)).toBeVisible();
 
   await getControl(page, 'Call Ms Ye').click();
 
-  await expect(getText(page, /^Connected · \d/)).toBeVisible();
+  await expect(getText(page, /^Connected\s· \d/)).toBeVisible();
 });

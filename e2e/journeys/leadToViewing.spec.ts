@@ -40,7 +40,7 @@ test('answers a new lead in three taps, receives the reply live, calls and books
     await fillField(page, 'Note', 'Free tomorrow morning');
     await getControl(page, 'Save').click();
 
-    await expect(getText(page, /^Call ended/)).toBeVisible();
+    await expect(getText(page, /^Call\sended/)).toBeVisible();
   });
 
   await test.step('the viewing is booked', async () => {

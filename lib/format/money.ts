@@ -1,9 +1,14 @@
 import type { Language } from '@/domain/language';
 import type { ListingKind } from '@/domain/listings/listing';
-import { FEN_PER_YUAN, YUAN_PER_WAN } from '@/domain/parsing/numbers';
+import { FEN_PER_YUAN, YUAN_PER_WAN, type PriceUnit } from '@/domain/parsing/numbers';
 
 const YUAN_PER_YI = 100_000_000;
 const YUAN_PER_MILLION = 1_000_000;
+const PRICE_AFFIXES = {
+  wan: { zh: { suffix: '万' }, en: { suffix: '× ¥10,000' } },
+  yuan: { zh: { suffix: '元' }, en: { prefix: '¥' } },
+  rent: { zh: { suffix: '元/月' }, en: { prefix: '¥', suffix: '/mo' } },
+};
 
 function groupThousands(digits: string): string {
   return digits.replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
@@ -62,6 +67,11 @@ export function formatPrice(yuan: number, kind: ListingKind, language: Language)
 
 export function formatPriceShort(yuan: number, kind: ListingKind, language: Language): string {
   return kind === 'sale' ? formatAmountShort(yuan, language) : formatPrice(yuan, kind, language).replace('month', 'mo');
+}
+
+/** The text around a price input. `rent` is yuan per month. */
+export function getPriceAffixes(unit: PriceUnit | 'rent', language: Language): { prefix?: string; suffix?: string } {
+  return PRICE_AFFIXES[unit][language];
 }
 
 /** `78,644元/㎡` or `¥78,644/m²` */

@@ -36,7 +36,9 @@ export default function DealsScreen(): ReactNode {
 
   function formatFilterLabel(value: PipelineFilter): string {
     const name = t(`deals.stages.${value}`);
-    return deals.status === 'ready' ? `${name} ${filterDeals(deals.data, value).length}` : name;
+    return deals.status === 'ready' && deals.data.length > 0
+      ? `${name} ${filterDeals(deals.data, value).length}`
+      : name;
   }
 
   return (

@@ -25,7 +25,7 @@ export const calls = {
     ringingAgent: 'Pick up, and we’ll dial the other side.',
     ringingContact: 'Stay on the line.',
     incoming: 'Pick up on your phone.',
-    connected: 'You can leave the app. The call goes on.',
+    connected: 'Leaving the app won’t end the call.',
     ended: 'The call has been logged.',
     cancelled: 'The call ended before it connected.',
     missed: 'They called from your portal card.',

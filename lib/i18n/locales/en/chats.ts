@@ -1,6 +1,6 @@
 export const chats = {
   messages: 'Messages',
-  searchPlaceholder: 'Search by name or last message',
+  searchPlaceholder: 'Name or last message',
   emptyTitle: 'No conversations yet',
   emptyMessage: 'Buyers write to you from your portal card. You can also start a chat from a lead.',
   openLeads: 'See leads',

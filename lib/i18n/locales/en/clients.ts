@@ -5,7 +5,7 @@ export const clients = {
   add: 'Add client',
   newTitle: 'New client',
   editTitle: 'Edit client',
-  searchPlaceholder: 'Name, last four digits or notes',
+  searchPlaceholder: 'Name, phone or notes',
   empty: 'Add your first client',
   emptyMessage: 'Claim a lead, or add someone you already work with.',
   import: 'Import from a spreadsheet',
@@ -28,7 +28,7 @@ export const clients = {
     rent: 'Renting',
   },
   sources: {
-    lead: 'From a portal lead',
+    lead: 'Portal lead',
     manual: 'Added manually',
   },
   notContacted: 'No contact yet',

@@ -51,7 +51,7 @@ export const deals = {
     unpaid: '{{amount}} to collect',
     dealCount: 'Deals',
     saleValue: 'Sales value',
-    monthlyRent: 'Monthly rents',
+    monthlyRent: 'Monthly rent',
   },
   clientLine: {
     sale: 'Buyer: {{name}}',

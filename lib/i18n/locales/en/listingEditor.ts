@@ -28,7 +28,7 @@ export const listingEditor = {
   sections: {
     property: 'Property',
     description: 'Title and description',
-    media: 'Video, VR and floor plan',
+    media: 'Video, VR and plan',
     details: 'Details',
     private: 'Private',
   },
@@ -98,11 +98,11 @@ export const listingEditor = {
   addFloorPlan: 'Add plan',
   placeholders: {
     floor: 'Basement: -1',
-    address: 'Street and number, without the unit',
+    address: 'Street and number only',
     title: 'What stands out, in one line',
     description: 'Layout, light, condition, the neighbourhood…',
-    keyNotes: 'Who has them, or where they are',
-    viewingHours: 'Weekdays after 18:00, for example',
+    keyNotes: 'At the store',
+    viewingHours: 'Weekdays after 18:00',
     privateNotes: 'Lowest price, reason for moving…',
   },
   characterCount: '{{length}} characters',

@@ -69,11 +69,11 @@ export const listings = {
     title: 'Listing quality',
     full: 'Full marks. There is nothing left to add.',
     hints: {
-      fields: 'Complete the basic details: +{{points}}',
-      description: 'Describe it in 100 characters: +{{points}}',
-      photos: 'Add photos, up to 20: +{{points}}',
-      video: 'Add a video: +{{points}}',
-      vr: 'Add a VR tour: +{{points}}',
+      fields: 'Complete the basics for +{{points}}',
+      description: 'Write 100 characters for +{{points}}',
+      photos: 'Reach 20 photos for +{{points}}',
+      video: 'Add a video for +{{points}}',
+      vr: 'Add a VR tour for +{{points}}',
     },
   },
   portal: {

@@ -8,8 +8,7 @@ export const live = {
   titlePlaceholder: 'Weekend tour of Pudong',
   now: 'Right now',
   later: 'Schedule',
-  date: 'Date',
-  time: 'Time',
+
   listings: 'Listings',
   listingsButton: 'Listings {{listingCount}}',
   listingCount_one: '{{count}} listing',

@@ -54,9 +54,6 @@ export const property = {
   },
   units: {
     area: 'm²',
-    wan: '× ¥10,000',
-    yuan: 'yuan',
-    rent: '¥/mo',
   },
   fields: {
     status: 'Status',

@@ -46,7 +46,7 @@ export const studio = {
     cover: 'Cover',
     coverFrame: 'Cover frame {{number}}',
     retake: 'Retake',
-    chooseAnother: 'Choose another',
+    chooseAnother: 'Change',
     use: 'Use this video',
     saved: 'Video added to the listing',
     playOf: 'Play the video of {{name}}',

@@ -53,7 +53,7 @@ export const common: Translation<typeof english> = {
   hoursAndMinutes: '{{hours}}小时{{minutes}}分',
   loading: '加载中',
   noResults: '没有找到结果',
-  noResultsMessage: '换个关键词，或减少筛选条件试试。',
+  noResultsMessage: '换个关键词，或减少筛选条件。',
   clearFilters: '清除搜索和筛选',
   searchForMore: '还有{{hiddenCount}}项，可通过搜索查找。',
   notOnPhone: '本机还没有这些内容',

@@ -31,7 +31,7 @@ export const home: Translation<typeof english> = {
     },
     clients: {
       title: '导入你的客源',
-      message: '从 Excel 或 WPS 表格一键导入',
+      message: '支持 Excel 和 WPS 表格',
     },
     card: {
       title: '完善个人名片',

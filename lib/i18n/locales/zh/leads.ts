@@ -31,7 +31,7 @@ export const leads: Translation<typeof english> = {
     expired: '已过期',
   },
   empty: '有买家匹配你的服务区域时，线索会出现在这里',
-  emptyMessage: '有匹配房源的经纪人会优先收到。',
+  emptyMessage: '有匹配房源，就能优先收到。',
   publishListing: '发布房源',
   contactOff: '你的名片已关闭联系方式，不会收到新线索。',
   openCard: '去开启',

@@ -45,7 +45,7 @@ export const legal: Translation<typeof english> = {
       },
       contacts: {
         title: '客户和业主的号码',
-        body: '保存他人信息前，请先取得对方同意。已保存的号码始终脱敏显示，通话均经由中间号转接。',
+        body: '保存他人信息前，请先取得对方同意。已保存的号码始终脱敏显示，通话均经由隐私号转接。',
       },
       rights: {
         title: '你的权利',

@@ -11,8 +11,7 @@ export const live: Translation<typeof english> = {
   titlePlaceholder: '例如：周末浦东三房专场',
   now: '立即开播',
   later: '预约开播',
-  date: '日期',
-  time: '时间',
+
   listings: '直播房源',
   listingsButton: '房源 {{listingCount}}',
   listingCount_other: '{{count}}套房源',

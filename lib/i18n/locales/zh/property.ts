@@ -57,9 +57,6 @@ export const property: Translation<typeof english> = {
   },
   units: {
     area: '㎡',
-    wan: '万',
-    yuan: '元',
-    rent: '元/月',
   },
   fields: {
     status: '状态',

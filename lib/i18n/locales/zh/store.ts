@@ -42,7 +42,7 @@ export const store: Translation<typeof english> = {
   invitation: {
     action: '邀请经纪人',
     validUntil: '{{expiry}}前，凭此邀请码即可加入门店',
-    message: '邀请你加入{{storeName}}：打开门牌，在“我的 > 我的门店”输入邀请码 {{code}}，{{expiry}}前有效。',
+    message: '邀请你加入{{storeName}}：打开门牌，在“我的 › 我的门店”输入邀请码 {{code}}，{{expiry}}前有效。',
     replace: '更换邀请码',
     replaceHint: '当前邀请码将立即失效。',
   },

@@ -88,7 +88,7 @@ export const sync: Translation<typeof english> = {
     dates: '日期',
     contactVisible: '接受咨询',
     photoUrl: '头像',
-    introduction: '个人介绍',
+    introduction: '自我介绍',
     licenseNumber: '从业信息卡号',
     quickReplies: '常用语',
     mutedNotifications: '已关闭的通知',
