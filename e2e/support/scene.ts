@@ -5,7 +5,6 @@ import { DEMO_AGENTS } from '@/dev/seed/agents';
 import { en } from '@/lib/i18n/locales/en';
 import { zh } from '@/lib/i18n/locales/zh';
 
-import { trackFirestoreChannels } from './firestoreChannels';
 import { openApp } from './preview';
 import { findTextFaults } from './textFaults';
 import { emulateTextScale, shrinkTextToFit } from './textScale';
@@ -58,7 +57,6 @@ export function defineScene(name: string, scene: Scene) {
           interpolation: { escapeValue: false },
         });
         const { url, agentId = DEMO_AGENTS.chenJing.id } = { ...scene, ...(await scene.seedData?.()) };
-        const terminateChannels = trackFirestoreChannels(page);
         await emulateTextScale(page);
         await openApp(page, { url, agentId: agentId ?? undefined });
         await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
@@ -74,7 +72,6 @@ export function defineScene(name: string, scene: Scene) {
         }
         await captureScrolledContent(page, `screenshots/${name}.${language}.full.png`);
         expect(await findTextFaults(page)).toEqual([]);
-        await terminateChannels();
       });
     });
   }
