@@ -17,13 +17,15 @@ export function Text({ variant = 'body', color = 'primary', align, style, childr
   const textStyle = { color: colors[color], textAlign: align, flexShrink: 1 };
   // iOS scales only the font, so a fixed line height in a frame that was rounded down would shrink it to 4 pt.
   const fittedStyle = props.adjustsFontSizeToFit && Platform.OS === 'ios' && { lineHeight: undefined };
+  // Selectable text stays unchanged, because the clipboard would receive the invisible characters.
+  const controlsWrapping = props.numberOfLines !== 1 && !props.selectable;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], textStyle, fittedStyle, style]}
       {...props}
     >
-      {typeof children === 'string' && props.numberOfLines !== 1 ? preventBreaksInFacts(children) : children}
+      {typeof children === 'string' && controlsWrapping ? preventBreaksInFacts(children) : children}
     </NativeText>
   );
 }
