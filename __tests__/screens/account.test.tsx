@@ -51,7 +51,7 @@ describe('Home', () => {
     await backend.seedRecord('listings', buildListing({ agentId: agent.id, status: 'draft' }));
     await backend.seedRecord('clients', buildClient({ agentId: agent.id, notes: 'Likes Riverside' }));
 
-    await fillField('Community, name or last four digits', 'ｒｉｖｅｒ');
+    await fillField('Community, name or phone', 'ｒｉｖｅｒ');
 
     expect(await screen.findByText('Riverside Garden')).toBeVisible();
     expect(await screen.findByText('Mr Zhou')).toBeVisible();

@@ -37,7 +37,7 @@ export const home = {
   },
   search: {
     title: 'Search listings and clients',
-    placeholder: 'Community, name or last four digits',
+    placeholder: 'Community, name or phone',
     promptTitle: 'Find a listing or a client',
     promptMessage: 'Search addresses, titles and client notes too. It works offline.',
     listing: 'Listing',

@@ -64,7 +64,7 @@ export const statistics: Translation<typeof english> = {
     },
     previousPeriod: '前{{dayCount}}天合计 {{total}}',
     costPerLead: '单条线索成本',
-    firstReply: '首次响应时长（中位数）',
+    firstReply: '首次响应中位数',
     funnel: '转化漏斗',
     conversion: '转化率',
     bestListings: '房源效果排行',
@@ -85,7 +85,7 @@ export const statistics: Translation<typeof english> = {
     emptyTitle: '暂无预警',
     emptyMessage: '每天早上会自动检查你的服务区域、房源和推广。',
     settings: '预警设置',
-    threshold: '服务区域均价环比涨跌达到以下幅度时提醒我',
+    threshold: '服务区域均价环比涨跌达到以下幅度时提醒',
     thresholdHint: '从下一次早间检查起生效。',
     fixedRules:
       '住宅单价高出区域均价{{percent}}、房源连续{{dayCount}}天无浏览，或推广{{dayCount}}天内花费满{{spend}}仍无线索时，也会提醒你。每天最多推送一次。',
