@@ -1,11 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Sortable from 'react-native-sortables';
 
-import { spacing } from '@/constants/tokens';
 import { MAX_PHOTO_COUNT, MIN_PHOTO_COUNT } from '@/domain/listings/listing';
-import { insertPhoto, listPhotos, type ListingPhoto } from '@/domain/listings/listingMedia';
+import { insertPhoto, listPhotos } from '@/domain/listings/listingMedia';
 import { updatePhotos, type PhotoImport } from '@/hooks/useListingPhotos';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { translateFieldError } from '@/lib/i18n/errorMessages';
@@ -14,20 +12,14 @@ import { pickImages } from '@/lib/media/pickImages';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/Field';
 import { SectionHeader } from '../ui/SectionHeader';
+import { SortableGrid } from '../ui/SortableGrid';
 import { Text } from '../ui/Text';
 import type { SectionProps } from './fields';
 import { PhotoCamera } from './PhotoCamera';
 import { PhotoMenu } from './PhotoMenu';
 import { AddPhotoTile, FailedUploadsNotice, PhotoTile } from './PhotoTiles';
 
-const SOURCES = ['camera', 'gallery'] as const;
 const COLUMN_COUNT = 4;
-
-type Tile = ListingPhoto | (typeof SOURCES)[number];
-
-function getTileKey(tile: Tile): string {
-  return typeof tile === 'string' ? tile : tile.url;
-}
 
 export function PhotosCard({ form, photoImport }: SectionProps & { photoImport: PhotoImport }): ReactNode {
   const { t } = useTranslation();
@@ -60,31 +52,34 @@ export function PhotosCard({ form, photoImport }: SectionProps & { photoImport: 
     isDraggingRef.current = false;
   }
 
-  function dropPhoto({ key, toIndex }: { key: string; toIndex: number }): void {
+  function dropPhoto(key: string, toIndex: number): void {
     const photo = photos.find(({ url }) => url === key);
     if (photo) updatePhotos(form, (currentPhotos) => insertPhoto(currentPhotos, photo, toIndex));
   }
 
-  function renderTile({ item, index }: { item: Tile; index: number }): ReactNode {
-    return (
-      <Sortable.Handle mode={typeof item === 'string' ? 'fixed-order' : 'draggable'}>
-        {item === 'camera' && (
-          <AddPhotoTile icon="camera" label={t('listingEditor.photos.camera')} onPress={() => setIsCameraOpen(true)} />
-        )}
-        {item === 'gallery' && (
-          <AddPhotoTile icon="image" label={t('listingEditor.photos.gallery')} onPress={pickPhotos} />
-        )}
-        {typeof item !== 'string' && (
-          <PhotoTile
-            photo={item}
-            label={t('listingEditor.photos.photo', { position: index + 1 })}
-            isCover={index === 0}
-            onPress={() => setMenu({ index, isOpen: !isDraggingRef.current })}
-          />
-        )}
-      </Sortable.Handle>
-    );
-  }
+  const photoCells = photos.map((photo, index) => ({
+    key: photo.url,
+    content: (
+      <PhotoTile
+        photo={photo}
+        label={t('listingEditor.photos.photo', { position: index + 1 })}
+        isCover={index === 0}
+        onPress={() => setMenu({ index, isOpen: !isDraggingRef.current })}
+      />
+    ),
+  }));
+  const sourceCells = [
+    {
+      key: 'camera',
+      content: (
+        <AddPhotoTile icon="camera" label={t('listingEditor.photos.camera')} onPress={() => setIsCameraOpen(true)} />
+      ),
+    },
+    {
+      key: 'gallery',
+      content: <AddPhotoTile icon="image" label={t('listingEditor.photos.gallery')} onPress={pickPhotos} />,
+    },
+  ];
 
   return (
     <Card hasError={fieldState.invalid}>
@@ -92,17 +87,13 @@ export function PhotosCard({ form, photoImport }: SectionProps & { photoImport: 
         title={t('property.fields.photoUrls')}
         note={pendingCount > 0 ? t('listingEditor.photos.preparing', { pendingCount }) : countNote}
       />
-      <Sortable.Grid<Tile>
-        customHandle
-        columns={COLUMN_COUNT}
-        rowGap={spacing.sm}
-        columnGap={spacing.sm}
-        data={freeCount > 0 ? [...photos, ...SOURCES] : photos}
-        keyExtractor={getTileKey}
-        renderItem={renderTile}
+      <SortableGrid
+        columnCount={COLUMN_COUNT}
+        cells={freeCount > 0 ? [...photoCells, ...sourceCells] : photoCells}
+        sortableCount={photos.length}
         onDragStart={startDrag}
-        onDragEnd={dropPhoto}
-        onActiveItemDropped={finishDrag}
+        onDrop={dropPhoto}
+        onDragEnd={finishDrag}
       />
       {photos.length < MIN_PHOTO_COUNT && !fieldState.invalid && (
         <Text variant="caption" color="tertiary">
