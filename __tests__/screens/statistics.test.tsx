@@ -11,9 +11,9 @@ import { seedActivity } from '../support/storeBuilders';
 import { waitForStoredText } from '../support/storedText';
 
 const mockOnScaleModuleLoad = jest.fn();
-jest.mock('d3-scale', () => {
+jest.mock('d3-array', () => {
   mockOnScaleModuleLoad();
-  return jest.requireActual('d3-scale');
+  return jest.requireActual('d3-array');
 });
 
 /** Market figures are shared by every agent of a city, so this file uses cities of its own. */

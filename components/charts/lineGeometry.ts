@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { nice, ticks } from 'd3-array';
 import { area, curveMonotoneX } from 'd3-shape';
 
 const VALUE_TICK_COUNT = 3;
@@ -21,7 +21,17 @@ export interface LineGeometry {
   findNearestIndex: (x: number) => number;
 }
 
-function getValueDomain(values: number[], isZeroBased: boolean): [number, number] {
+type Interval = [start: number, end: number];
+
+/** Maps a domain linearly onto a range, clamped. A domain of one value maps to the middle of the range. */
+function createScale([domainStart, domainEnd]: Interval, [rangeStart, rangeEnd]: Interval): (value: number) => number {
+  return (value) => {
+    const fraction = domainStart === domainEnd ? 0.5 : (value - domainStart) / (domainEnd - domainStart);
+    return rangeStart + Math.min(Math.max(fraction, 0), 1) * (rangeEnd - rangeStart);
+  };
+}
+
+function getValueDomain(values: number[], isZeroBased: boolean): Interval {
   const minimum = isZeroBased || values.length === 0 ? 0 : Math.min(...values);
   // A span of at least one unit per tick keeps the ticks whole and gives a constant series a height.
   return [minimum, Math.max(minimum + VALUE_TICK_COUNT, ...values)];
@@ -29,15 +39,16 @@ function getValueDomain(values: number[], isZeroBased: boolean): [number, number
 
 export function buildLineGeometry(values: (number | null)[], frame: PlotFrame, isZeroBased: boolean): LineGeometry {
   const knownValues = values.filter((value) => value !== null);
-  const xScale = scaleLinear([0, Math.max(0, values.length - 1)], [frame.left, frame.right]).clamp(true);
-  const yScale = scaleLinear(getValueDomain(knownValues, isZeroBased), [frame.bottom, frame.top]).nice(
-    VALUE_TICK_COUNT,
-  );
+  const indexDomain: Interval = [0, Math.max(0, values.length - 1)];
+  const valueDomain = nice(...getValueDomain(knownValues, isZeroBased), VALUE_TICK_COUNT);
+  const getX = createScale(indexDomain, [frame.left, frame.right]);
+  const getY = createScale(valueDomain, [frame.bottom, frame.top]);
+  const getIndex = createScale([frame.left, frame.right], indexDomain);
   const buildAreaPath = area<number | null>()
     .defined((value) => value !== null)
-    .x((_, index) => xScale(index))
+    .x((_, index) => getX(index))
     .y0(frame.bottom)
-    .y1((value) => yScale(value ?? 0))
+    .y1((value) => getY(value ?? 0))
     .curve(curveMonotoneX);
 
   function hasValue(index: number): boolean {
@@ -47,13 +58,13 @@ export function buildLineGeometry(values: (number | null)[], frame: PlotFrame, i
   return {
     linePath: buildAreaPath.lineY1()(values) ?? '',
     areaPath: buildAreaPath(values) ?? '',
-    valueTicks: yScale.ticks(VALUE_TICK_COUNT),
+    valueTicks: ticks(...valueDomain, VALUE_TICK_COUNT),
     isolatedIndexes: [...values.keys()].filter(
       (index) => hasValue(index) && !hasValue(index - 1) && !hasValue(index + 1),
     ),
-    getX: xScale,
-    getY: yScale,
-    findNearestIndex: (x) => Math.round(xScale.invert(x)),
+    getX,
+    getY,
+    findNearestIndex: (x) => Math.round(getIndex(x)),
   };
 }
 
