@@ -15,24 +15,20 @@ function romanizeName(chineseName) {
   return name.join('').replace(/^./, (letter) => letter.toUpperCase());
 }
 
-function buildTable(namesByCode) {
-  const entries = Object.entries(namesByCode).map(([code, fullName]) => {
-    const shortName = fullName.replace(SUFFIX_PATTERN, '');
-    return [code, [shortName, romanizeName(shortName)]];
-  });
-  return Object.fromEntries(entries);
+/** Hermes stores a string with any non-ASCII character as UTF-16, so the columns are separate strings. */
+function buildDeclaration(tableName, namesByCode) {
+  const chineseNames = Object.values(namesByCode).map((fullName) => fullName.replace(SUFFIX_PATTERN, ''));
+  const columns = [Object.keys(namesByCode), chineseNames, chineseNames.map(romanizeName).map(encodeURI)];
+  const parameters = columns.map((column) => JSON.stringify(column.join(',')));
+  return `export const ${tableName} = parseRegionTable(${parameters.join(', ')});`;
 }
 
-const tables = {
-  PROVINCE_NAMES: buildTable(areaList.province_list),
-  CITY_NAMES: buildTable(areaList.city_list),
-  DISTRICT_NAMES: buildTable(areaList.county_list),
-};
-// One JSON string per table is smaller in Hermes bytecode than thousands of array literals.
-const declarations = Object.entries(tables).map(
-  ([name, table]) =>
-    `export const ${name}: Record<string, [string, string]> = JSON.parse(${JSON.stringify(JSON.stringify(table))});\n`,
-);
+const lines = [
+  "import { parseRegionTable } from '../regionTable';",
+  buildDeclaration('PROVINCE_NAMES', areaList.province_list),
+  buildDeclaration('CITY_NAMES', areaList.city_list),
+  buildDeclaration('DISTRICT_NAMES', areaList.county_list),
+];
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-writeFileSync(new URL('regionNames.ts', OUTPUT_DIRECTORY), declarations.join(''));
+writeFileSync(new URL('regionNames.ts', OUTPUT_DIRECTORY), `${lines.join('\n')}\n`);
