@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
@@ -16,6 +15,7 @@ import {
   readListingContent,
   type ListingFormValues,
 } from '@/domain/listings/listingForm';
+import { createResolver } from '@/lib/createResolver';
 import { listMediaUrls } from '@/domain/listings/listingMedia';
 import { getInputPriceUnit } from '@/domain/parsing/priceUnit';
 import { normalizePhone } from '@/domain/phone';
@@ -81,7 +81,7 @@ export function useListingEditor(
   const savedValues = buildListingFormValues(baseListing ?? emptyContent, salePriceUnit);
 
   const form = useForm<ListingFormValues>({
-    resolver: zodResolver(listingFormSchema),
+    resolver: createResolver(listingFormSchema),
     mode: 'onTouched',
     shouldFocusError: false,
     defaultValues: {

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { getDefaultAppointmentMs } from '@/domain/agenda/agenda';
 import { viewingFormSchema, type Viewing } from '@/domain/agenda/viewing';
 import { useSaveViewing } from '@/hooks/useAgenda';
@@ -57,7 +57,7 @@ export function ViewingForm({ viewing, clientId = '', listingId }: ViewingFormPr
   const saveViewing = useSaveViewing(baseViewing);
   const [isPickingClient, setIsPickingClient] = useState(false);
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(viewingFormSchema),
+    resolver: createResolver(viewingFormSchema),
     defaultValues: baseViewing ?? {
       clientId,
       listingIds: listingId ? [listingId] : [],

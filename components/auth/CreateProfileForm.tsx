@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { createAgentContract } from '@/domain/agents/contracts';
 import { profileFormSchema, STORE_CHOICES } from '@/domain/agents/profileForm';
 import { SHANGHAI } from '@/domain/regions';
@@ -27,7 +27,7 @@ export function CreateProfileForm(): ReactNode {
   const signOut = useSignOut();
   const creation = useCallable(createAgentContract);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(profileFormSchema),
+    resolver: createResolver(profileFormSchema),
     mode: 'onTouched',
     defaultValues: { name: '', city: SHANGHAI, districts: [], storeChoice: 'alone', invitationCode: '', storeName: '' },
   });

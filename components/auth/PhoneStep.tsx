@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
+import { createResolver } from '@/lib/createResolver';
 import { spacing } from '@/constants/tokens';
 import { mobilePhoneSchema } from '@/domain/auth/contracts';
 import type { CodeRequest } from '@/hooks/useSignIn';
@@ -22,7 +22,7 @@ const formSchema = z.object({ phone: mobilePhoneSchema, hasConsented: z.boolean(
 export function PhoneStep({ codeRequest }: { codeRequest: CodeRequest }): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createResolver(formSchema),
     defaultValues: { phone: codeRequest.phone, hasConsented: codeRequest.phone !== '' },
   });
   const consent = useController({ control, name: 'hasConsented' });

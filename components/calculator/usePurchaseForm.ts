@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
+import { createResolver } from '@/lib/createResolver';
 import { computeEstimate, type Estimate, type Purchase } from '@/domain/calculator/estimate';
 import {
   buildPurchaseFormSchema,
@@ -25,7 +25,7 @@ export function usePurchaseForm(listing?: Listing, deal?: Deal): PurchaseForm {
   const priceUnit = getInputPriceUnit('sale', useLanguage());
   const schema = buildPurchaseFormSchema(priceUnit);
   const { control } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     mode: 'onChange',
     defaultValues: buildPurchaseFormValues(priceUnit, listing, deal),
   });

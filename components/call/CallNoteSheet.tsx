@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import type { Call } from '@/domain/calls/call';
 import { callNoteSchema, type CallNote } from '@/domain/calls/contracts';
 import { useCallRecords, useSaveCallNote } from '@/hooks/useCalls';
@@ -21,7 +21,7 @@ export function CallNoteSheet({ call, ...sheet }: Omit<SheetProps, 'title'> & { 
   const saveCallNote = useSaveCallNote(call);
   const plannedAt = client?.nextFollowUpAt ?? 0;
   const { control, handleSubmit, reset } = useForm<CallNote>({
-    resolver: zodResolver(callNoteSchema),
+    resolver: createResolver(callNoteSchema),
     // This call is the follow-up that was due, so only a later one stays planned.
     defaultValues: { note: '', nextFollowUpAt: plannedAt > call.startedAt ? plannedAt : null },
   });

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { FOLLOW_UP_TYPES, type Client } from '@/domain/clients/client';
 import { followUpFormSchema } from '@/domain/clients/forms';
 import { useAccount } from '@/hooks/useAccount';
@@ -26,7 +26,7 @@ export function AddFollowUpButton({ client }: { client: Client }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [nextFollowUpAt, setNextFollowUpAt] = useState<number | null>(null);
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(followUpFormSchema),
+    resolver: createResolver(followUpFormSchema),
     defaultValues: { type: 'note' as const, text: '' },
   });
   const type = useController({ control, name: 'type' }).field;

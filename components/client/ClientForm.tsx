@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { EMPTY_CLIENT_CONTENT, type Client } from '@/domain/clients/client';
 import {
   buildClientFormSchema,
@@ -38,7 +38,7 @@ export function ClientForm({ client }: { client: Client | undefined }): ReactNod
   const [isPhoneRemoved, setIsPhoneRemoved] = useState(false);
   const { control, handleSubmit, setError } = useForm<ClientFormValues, unknown, ClientFormOutput>({
     resolver: (values, context, options) =>
-      zodResolver(buildClientFormSchema(getInputPriceUnit(values.kind, language)))(values, context, options),
+      createResolver(buildClientFormSchema(getInputPriceUnit(values.kind, language)))(values, context, options),
     mode: 'onTouched',
     defaultValues: toClientFormValues(baseClient ?? EMPTY_CLIENT_CONTENT, language),
   });

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import type { FollowUp } from '@/domain/clients/client';
 import { followUpFormSchema } from '@/domain/clients/forms';
 import { useAccount } from '@/hooks/useAccount';
@@ -35,7 +35,7 @@ function FollowUpEditorSheet({ followUp, ...sheet }: SheetProps & { followUp: Fo
   const { writer } = useAccount();
   const addFollowUp = useAddFollowUp();
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(followUpFormSchema),
+    resolver: createResolver(followUpFormSchema),
     values: { type: followUp.type, text: followUp.text },
   });
   useDiscardGuard(useFormState({ control }).isDirty);

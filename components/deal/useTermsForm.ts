@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
+import { createResolver } from '@/lib/createResolver';
 import type { DealTerms } from '@/domain/deals/deal';
 import { buildTermsFormSchema, type TermsFormValues } from '@/domain/deals/termsForm';
 import type { ListingKind } from '@/domain/listings/listing';
@@ -20,7 +20,7 @@ export interface TermsForm extends Pick<
 export function useTermsForm(kind: ListingKind, priceUnit: PriceUnit, defaultValues: TermsFormValues): TermsForm {
   const schema = buildTermsFormSchema(kind, priceUnit);
   const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     mode: 'onTouched',
     defaultValues,
   });

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { getPricePerM2, type Listing } from '@/domain/listings/listing';
 import { buildPriceChangeSchema } from '@/domain/listings/priceChange';
 import { formatPriceInput } from '@/domain/parsing/numbers';
@@ -44,7 +44,7 @@ export function PriceChangeForm({ listing, onSaved }: { listing: Listing; onSave
   const unit = getInputPriceUnit(listing.kind, language);
   const schema = buildPriceChangeSchema(unit);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { price: formatPriceInput(listing.price, unit) },
   });
   const typedPrice = schema.safeParse(useWatch({ control })).data?.price;

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { buildLiveFormSchema, type LiveForm, type LiveSession } from '@/domain/studio/liveSession';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useLiveSessionActions } from '@/hooks/useLiveSessions';
@@ -27,7 +27,7 @@ export function LiveSessionForm({ session }: { session?: LiveSession }): ReactNo
   const confirmAction = useConfirm();
   const { saveSession, endSession } = useLiveSessionActions();
   const { control, handleSubmit } = useForm<LiveForm>({
-    resolver: zodResolver(buildLiveFormSchema(useNow())),
+    resolver: createResolver(buildLiveFormSchema(useNow())),
     defaultValues: {
       title: session?.title ?? '',
       listingIds: session?.listingIds ?? [],

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
+import { createResolver } from '@/lib/createResolver';
 import type { PromotionTerms } from '@/domain/promotions/promotion';
 import { termsFormSchema, toTermsFormValues, type TermsFormValues } from '@/domain/promotions/termsForm';
 
@@ -25,7 +25,7 @@ export function useTermsForm(initialTerms: PromotionTerms): TermsForm {
   const initialValues = toTermsFormValues(initialTerms);
   const [lockedValues, setLockedValues] = useState<Partial<TermsFormValues>>({});
   const { control, handleSubmit, setValue, trigger } = useForm({
-    resolver: zodResolver(termsFormSchema),
+    resolver: createResolver(termsFormSchema),
     mode: 'onTouched',
     values: { ...initialValues, ...lockedValues },
     resetOptions: { keepDirtyValues: true },

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { joinStoreContract, openStoreContract } from '@/domain/stores/contracts';
 import { ENTRY_MODES, entryFormSchema, type EntryForm } from '@/domain/stores/entryForm';
 import { useCallable } from '@/hooks/useCallable';
@@ -25,7 +25,7 @@ export function StoreEntryForm(): ReactNode {
   const joinRequest = useCallable(joinStoreContract);
   const createRequest = useCallable(openStoreContract);
   const { control, handleSubmit } = useForm<EntryForm>({
-    resolver: zodResolver(entryFormSchema),
+    resolver: createResolver(entryFormSchema),
     defaultValues: { mode: 'join', invitationCode: '', storeName: '' },
   });
   const { value: mode, onChange: setMode } = useController({ control, name: 'mode' }).field;

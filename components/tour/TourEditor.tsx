@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { MAX_QUALITY_POINTS } from '@/domain/listings/quality';
 import { tourContentSchema, type TourContent, type VrTour } from '@/domain/studio/vrTour';
 import { useTourActions } from '@/hooks/useTours';
@@ -32,7 +32,7 @@ export function TourEditor({ title, listingId, savedTour }: TourEditorProps): Re
   const confirmAction = useConfirm();
   const [tab, setTab] = useState<(typeof TABS)[number]>('rooms');
   const { control, getValues, handleSubmit } = useForm<TourContent>({
-    resolver: zodResolver(tourContentSchema),
+    resolver: createResolver(tourContentSchema),
     defaultValues: { rooms: savedTour?.rooms ?? [], hotspots: savedTour?.hotspots ?? [] },
     mode: 'onTouched',
   });

@@ -1,7 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
+
+import { createResolver } from '@/lib/createResolver';
 
 import { Button } from './Button';
 import { ChipGroup } from './Chip';
@@ -36,7 +37,7 @@ export function TextEntrySheet({
   ...sheet
 }: TextEntrySheetProps): ReactNode {
   const { control, handleSubmit, reset, setValue } = useForm({
-    resolver: zodResolver(z.object({ text: textSchema })),
+    resolver: createResolver(z.object({ text: textSchema })),
     values: { text: savedText },
   });
   const typedText = useWatch({ control, name: 'text' });

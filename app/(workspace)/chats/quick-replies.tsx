@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { QuickReplyField } from '@/components/chat/QuickReplyField';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
@@ -18,7 +18,7 @@ export default function QuickRepliesScreen(): ReactNode {
   const { t } = useTranslation();
   const saveProfile = useSaveProfile();
   const defaultValues = { replies: useQuickReplies().map((text) => ({ text })) };
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(quickRepliesFormSchema), defaultValues });
+  const { control, handleSubmit } = useForm({ resolver: createResolver(quickRepliesFormSchema), defaultValues });
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'replies' });
   const allowLeaving = useDiscardGuard(useFormState({ control }).isDirty);
 

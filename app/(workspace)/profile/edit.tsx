@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { ProfilePhotoField } from '@/components/account/ProfilePhotoField';
 import { ServiceAreaFields } from '@/components/region/ServiceAreaFields';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +21,7 @@ export default function EditCardScreen(): ReactNode {
   const { writer } = useAccount();
   const [baseProfile] = useState(useProfile());
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(cardFormSchema),
+    resolver: createResolver(cardFormSchema),
     mode: 'onTouched',
     defaultValues: baseProfile,
   });

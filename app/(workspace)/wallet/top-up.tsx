@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createResolver } from '@/lib/createResolver';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -28,7 +28,7 @@ export default function TopUpScreen(): ReactNode {
   const balanceFen = useBalanceFen();
   const { startCheckout, topUp } = useTopUpCheckout();
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(topUpFormSchema),
+    resolver: createResolver(topUpFormSchema),
     mode: 'onTouched',
     defaultValues: { amountFen: formatFenInput(Number(params.amountFen) || DEFAULT_AMOUNT_FEN) },
   });
