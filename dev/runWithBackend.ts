@@ -1,4 +1,5 @@
-// Usage: runWithBackend [--preview] [--seed] <command> [arguments]. Free ports let it run beside `npm run dev`.
+// Usage: runWithBackend [--preview | --benchmark] [--seed] <command> [arguments].
+// Free ports let it run beside `npm run dev`.
 import { findFreeAddress } from './backend/freePorts';
 import { findChromium } from './backend/prerequisites';
 import { runProgram, startProcess, waitForExit } from './backend/processes';
@@ -18,7 +19,8 @@ async function main(): Promise<number> {
   const address = await findFreeAddress();
 
   async function prepareBackend(): Promise<void> {
-    await startBackend(address, needsPreview ? 'browser' : 'test');
+    const jestRunName = options.includes('--benchmark') ? 'benchmark' : 'test';
+    await startBackend(address, needsPreview ? 'browser' : jestRunName);
     if (options.includes('--seed')) await seedDemoData(address);
   }
 

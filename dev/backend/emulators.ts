@@ -10,8 +10,10 @@ import { findFreePort } from './freePorts';
 import { SetupError } from './prerequisites';
 import { REPOSITORY_ROOT, startProcess } from './processes';
 
-/** The Firestore emulator runs too briefly to repay the optimising compiler. */
-const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+export type RunName = 'dev' | 'test' | 'browser' | 'benchmark';
+
+/** Saves the CPU time of Java's optimising compiler, which only a benchmark repays. */
+const QUICK_START_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 async function buildFunctions(outputDirectory: string, shouldWatch: boolean): Promise<void> {
   const build = await createBuildContext({
@@ -48,10 +50,7 @@ async function writeFirebaseConfig(runDirectory: string, { host, ports }: Backen
 }
 
 /** Starts the Auth, Firestore and Functions emulators in `tmp/<runName>`, where their log is written too. */
-export async function startEmulators(
-  address: BackendAddress,
-  runName: 'dev' | 'test' | 'browser',
-): Promise<ChildProcess> {
+export async function startEmulators(address: BackendAddress, runName: RunName): Promise<ChildProcess> {
   // The emulator does not reload functions under a directory whose name starts with a dot.
   const runDirectory = path.join(REPOSITORY_ROOT, 'tmp', runName);
   const logPath = path.join(runDirectory, 'emulators.log');
@@ -70,6 +69,7 @@ export async function startEmulators(
     '--inspect-functions',
     String(await findFreePort()),
   ];
+  const JAVA_TOOL_OPTIONS = runName === 'benchmark' ? undefined : QUICK_START_JAVA_OPTIONS;
   const emulators = startProcess('firebase', cliArguments, {
     cwd: runDirectory,
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -3,14 +3,11 @@ import type { ChildProcess } from 'node:child_process';
 import { startSandbox } from '../sandbox/server';
 import { getFunctionUrl, type BackendAddress } from '../settings';
 import { buildBackendVariables } from './address';
-import { startEmulators } from './emulators';
+import { startEmulators, type RunName } from './emulators';
 import { assertPortsFree, assertProgramsInstalled } from './prerequisites';
 
 /** Starts the sandbox in this process and the emulators in another, and points this process at both. */
-export async function startBackend(
-  address: BackendAddress,
-  runName: 'dev' | 'test' | 'browser',
-): Promise<ChildProcess> {
+export async function startBackend(address: BackendAddress, runName: RunName): Promise<ChildProcess> {
   const { auth, firestore, functions, sandbox } = address.ports;
   assertProgramsInstalled();
   await assertPortsFree(address.host, { auth, firestore, functions, sandbox });
