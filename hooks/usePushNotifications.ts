@@ -97,15 +97,22 @@ export function useDeviceTokenRevocation(account: Account | null | undefined): v
     if (account) AsyncStorage.setItem(NEEDS_REVOCATION_STORAGE_KEY, 'true').catch(() => undefined);
     if (account !== null) return;
 
+    let isSignedOut = true;
+
     async function revokeToken(): Promise<void> {
-      if (!(await AsyncStorage.getItem(NEEDS_REVOCATION_STORAGE_KEY))) return;
+      if (!(await AsyncStorage.getItem(NEEDS_REVOCATION_STORAGE_KEY)) || !isSignedOut) return;
       await notifications.revokeDeviceToken();
-      await AsyncStorage.removeItem(NEEDS_REVOCATION_STORAGE_KEY);
+      // After a sign-in, the stored value belongs to the new session.
+      if (isSignedOut) await AsyncStorage.removeItem(NEEDS_REVOCATION_STORAGE_KEY);
     }
 
     revokeToken().catch(() => undefined);
-    return network.subscribe(({ isOnline }) => {
+    const unsubscribe = network.subscribe(({ isOnline }) => {
       if (isOnline) revokeToken().catch(() => undefined);
     });
+    return () => {
+      isSignedOut = false;
+      unsubscribe();
+    };
   }, [account, network, notifications]);
 }
