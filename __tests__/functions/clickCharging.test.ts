@@ -9,6 +9,7 @@ import { omitRecordFields } from '../support/builders';
 import { seedAdvertiser } from '../support/promotionBackend';
 import { buildClick, buildPromotion } from '../support/promotionBuilders';
 import { postWebhook } from '../support/sandbox';
+import { waitUntil } from '../support/waitUntil';
 
 async function setUpCharging({ balanceFen = 10_000, ...promotionOverrides } = {}) {
   const backend = createIsolatedBackend();
@@ -191,6 +192,15 @@ test('pauses unclicked promotions too and sends one push when the balance falls 
 
   expect((await listPromotions()).map(({ pauseReason }) => pauseReason)).toEqual(['lowBalance', 'lowBalance']);
   expect(backend.pushService.messages).toMatchObject([{ agentId, url: '/wallet' }]);
+});
+
+test('answers the next request for a wallet while its low balance push is pending', async () => {
+  const { backend, sendClick } = await setUpCharging({ balanceFen: 300 });
+  const sendSpy = jest.spyOn(backend.pushService, 'send').mockReturnValue(new Promise(() => undefined));
+  void sendClick();
+  await waitUntil(() => sendSpy.mock.calls.length > 0);
+
+  expect(await sendClick()).toMatchObject({ unchargedCount: 1 });
 });
 
 test.each(['paused', 'traded', 'removed'])('charges nothing after the listing is %s', async (status) => {

@@ -32,12 +32,6 @@ interface ClickCounts {
   duplicateCount: number;
 }
 
-/** Keeps `clicks` in order, in chunks that each cover at most `MAX_LISTINGS_PER_INCREMENT` listings. */
-function splitByListingLimit(clicks: Click[]): Click[][] {
-  const promotionCount = new Set(clicks.map(({ promotionId }) => promotionId)).size;
-  return promotionCount > MAX_LISTINGS_PER_INCREMENT ? splitIntoChunks(clicks, MAX_LISTINGS_PER_INCREMENT) : [clicks];
-}
-
 /**
  * Charges the clicks of all concurrent requests on one function instance. Each wallet has a queue, whose waiting clicks
  * form the next group. Small groups of different wallets share a transaction, whose round trips cost more than their
@@ -76,7 +70,10 @@ export class ClickProcessor {
   }
 
   private async processClick(agentId: string, click: Click): Promise<SettledClick | undefined> {
-    return (await this.getWalletQueue(agentId).pushAsync<CommitResult>(click)).get(click);
+    const commitResult = await this.getWalletQueue(agentId).pushAsync<CommitResult>(click);
+    const settledClick = commitResult.get(click);
+    if (settledClick?.isBalanceLow) await notifyAgent(this.dependencies, agentId, LOW_BALANCE_NOTIFICATION);
+    return settledClick;
   }
 
   private getWalletQueue(agentId: string): QueueObject<Click> {
@@ -91,16 +88,14 @@ export class ClickProcessor {
   }
 
   private async chargeWallet({ agentId, clicks }: ClickGroup): Promise<CommitResult> {
-    const walletResult: CommitResult = new Map();
-    for (const chunk of splitByListingLimit(clicks)) {
-      const commitResult = await this.commitGroup({ agentId, clicks: chunk });
-      const settledClicks = chunk.flatMap((click) => commitResult.get(click) ?? []);
-      for (const settledClick of settledClicks) walletResult.set(settledClick.click, settledClick);
-      if (settledClicks.some(({ isBalanceLow }) => isBalanceLow)) {
-        await notifyAgent(this.dependencies, agentId, LOW_BALANCE_NOTIFICATION);
-      }
+    const promotionCount = new Set(clicks.map(({ promotionId }) => promotionId)).size;
+    if (promotionCount <= MAX_LISTINGS_PER_INCREMENT) return this.commitGroup({ agentId, clicks });
+
+    const commitResults: CommitResult[] = [];
+    for (const chunk of splitIntoChunks(clicks, MAX_LISTINGS_PER_INCREMENT)) {
+      commitResults.push(await this.commitGroup({ agentId, clicks: chunk }));
     }
-    return walletResult;
+    return new Map(commitResults.flatMap((commitResult) => [...commitResult]));
   }
 
   private commitGroup(group: ClickGroup): Promise<CommitResult> {
