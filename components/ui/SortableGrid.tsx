@@ -94,7 +94,8 @@ export function SortableGrid({ cells, ...props }: SortableGridProps): ReactNode 
 
   return (
     <View
-      style={[styles.grid, { height: rowCount * cellSize }]}
+      // The cells overlap until the first layout gives them a size.
+      style={[styles.grid, { aspectRatio: props.columnCount / rowCount, opacity: width > 0 ? 1 : 0 }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {cells.map(({ key, content }, index) => (
