@@ -50,6 +50,7 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   // The Firebase SDKs keep idle connections open for a minute after the last test.
   forceExit: true,
+  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
   projects: [
     nodeProject,
     buildAppProject('ios', iosPreset, ['lib', 'screens', 'acceptance']),
