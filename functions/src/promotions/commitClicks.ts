@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { settleClicks, type SettledClick, type Settlement, type WalletState } from '@/domain/promotions/charging';
 import type { Click } from '@/domain/promotions/contracts';
@@ -34,8 +34,17 @@ interface SettledGroup {
   at: number;
 }
 
-function getChargePath(portalClickId: string): string {
-  return `clickCharges/${hashId(portalClickId)}`;
+type CommitContext = TransactionContext & { getChargeRef: (portalClickId: string) => DocumentReference };
+
+/** Keeps each reference, because a commit needs it for the read and again for the write. */
+function createChargeRefLookup(db: Firestore): CommitContext['getChargeRef'] {
+  const charges = db.collection('clickCharges');
+  const refsByClickId = new Map<string, DocumentReference>();
+  return (portalClickId) => {
+    const ref = refsByClickId.get(portalClickId) ?? charges.doc(hashId(portalClickId));
+    refsByClickId.set(portalClickId, ref);
+    return ref;
+  };
 }
 
 function listOwnerPaths({ agentId, clicks }: ClickGroup): string[] {
@@ -45,13 +54,13 @@ function listOwnerPaths({ agentId, clicks }: ClickGroup): string[] {
 
 /** Reads the wallets, the clicked promotions and the existing charges in one round trip. */
 async function readStates(
-  { db, transaction }: TransactionContext,
+  { db, transaction, getChargeRef }: CommitContext,
   groups: ClickGroup[],
 ): Promise<{ states: StoredState[]; recordedClickIds: string[] }> {
   const ownerPaths = groups.map(listOwnerPaths);
   const clickIds = [...new Set(groups.flatMap(({ clicks }) => clicks.map(({ portalClickId }) => portalClickId)))];
-  const paths = [...clickIds.map(getChargePath), ...ownerPaths.flat()];
-  const snapshots = await transaction.getAll(...paths.map((path) => db.doc(path)));
+  const ownerRefs = ownerPaths.flat().map((path) => db.doc(path));
+  const snapshots = await transaction.getAll(...clickIds.map(getChargeRef), ...ownerRefs);
 
   const ownerSnapshots = snapshots.slice(clickIds.length);
   const states = groups.map((group, index) => {
@@ -98,16 +107,14 @@ function sumChargesByListing(settledClicks: SettledClick[]): Record<string, Coun
   return countersByListing;
 }
 
-function writeSettlement(context: TransactionContext, { state, settlement, at }: SettledGroup): void {
-  const { db, transaction } = context;
+function writeSettlement(context: CommitContext, { state, settlement, at }: SettledGroup): void {
+  const { db, transaction, getChargeRef } = context;
   const { agentId } = state;
   const { balanceFen, settledClicks } = settlement;
 
-  // Charges are not mirrored, so they do without the field transform that a server timestamp costs per document.
-  const updatedAt = Timestamp.fromMillis(at);
   for (const { click, listingId, amountFen, noChargeReason } of settledClicks) {
     const { portalClickId, promotionId, channel } = click;
-    const charge: Omit<ClickCharge, 'id' | 'updatedAt'> = {
+    const charge: Omit<ClickCharge, 'id'> = {
       // The owner cache can outlive an account, whose id must not reappear in the ledger.
       agentId: noChargeReason === 'unknownPromotion' ? UNKNOWN_AGENT_ID : agentId,
       portalClickId,
@@ -116,9 +123,11 @@ function writeSettlement(context: TransactionContext, { state, settlement, at }:
       channel,
       at,
       amountFen,
-      noChargeReason,
+      // Charges are not mirrored, so they do without the field transform that a server timestamp costs per document.
+      updatedAt: at,
     };
-    transaction.create(db.doc(getChargePath(portalClickId)), { ...charge, updatedAt });
+    if (noChargeReason) charge.noChargeReason = noChargeReason;
+    transaction.create(getChargeRef(portalClickId), charge);
   }
   for (const [index, storedPromotion] of state.promotions.entries()) {
     updateChangedFields(context, 'promotions', storedPromotion, settlement.promotions[index] ?? {});
@@ -131,7 +140,7 @@ function writeSettlement(context: TransactionContext, { state, settlement, at }:
 /** Charges `groups`, which each belong to a different wallet, in one transaction. */
 export function commitClicks({ db, getNowMs }: Dependencies, groups: ClickGroup[]): Promise<CommitResult> {
   return db.runTransaction(async (transaction) => {
-    const context = { db, transaction };
+    const context = { db, transaction, getChargeRef: createChargeRefLookup(db) };
     const { states, recordedClickIds } = await readStates(context, groups);
     const settledGroups: SettledGroup[] = [];
     const commitResult: CommitResult = new Map();
