@@ -85,11 +85,12 @@ test('commits concurrent single clicks of two wallets together', async () => {
 test('charges a portalClickId once when two groups of one commit hold it', async () => {
   const { backend, agentId, promotionId, readBalanceFen } = await setUpCharging();
   const other = await seedAdvertiser(backend);
-
-  await commitClicks(backend.dependencies, [
+  const groups = [
     { agentId, clicks: [buildClick(promotionId, { portalClickId: 'C-1' })] },
     { agentId: other.agentId, clicks: [buildClick(await other.seedPromotion(), { portalClickId: 'C-1' })] },
-  ]);
+  ];
+
+  await commitClicks(backend.dependencies, groups, { shouldReadCharges: false });
 
   expect([await readBalanceFen(), await other.readBalanceFen()]).toEqual([9800, 10_000]);
 });
@@ -129,6 +130,32 @@ test('splits the clicks on 260 listings of one wallet to stay within the limit o
 
   expect(chargedCount).toBe(260);
   expect(transactionSpy).toHaveBeenCalledTimes(2);
+});
+
+test.each([1, 200])('skips a duplicate from another instance among %i new clicks', async (newClickCount) => {
+  const { backend, promotionId, sendClick, readBalanceFen } = await setUpCharging({
+    balanceFen: 50_000,
+    dailyBudgetFen: 50_000,
+  });
+  await sendClick({ portalClickId: 'C-1' });
+  const clicks = [buildClick(promotionId, { portalClickId: 'C-1' }), ...buildClicks(promotionId, newClickCount)];
+
+  const counts = await new ClickProcessor(backend.dependencies).processClicks(clicks);
+
+  expect(counts).toEqual({ chargedCount: newClickCount, unchargedCount: 0, duplicateCount: 1 });
+  expect(await readBalanceFen()).toBe(49_800 - newClickCount * 200);
+});
+
+test('reads the charges first after a duplicate from another instance', async () => {
+  const { backend, promotionId, sendClick } = await setUpCharging();
+  const clicks = ['C-1', 'C-2'].map((portalClickId) => buildClick(promotionId, { portalClickId }));
+  await new ClickProcessor(backend.dependencies).processClicks(clicks);
+  await sendClick({ portalClickId: 'C-1' });
+  const transactionSpy = jest.spyOn(backend.db, 'runTransaction');
+
+  await sendClick({ portalClickId: 'C-2' });
+
+  expect(transactionSpy).toHaveBeenCalledTimes(1);
 });
 
 test('stays within the budget when three instances receive overlapping batches', async () => {
@@ -176,11 +203,14 @@ test('records a click on a deleted promotion without the former agentId', async 
 });
 
 test('never charges the redelivery of an uncharged click', async () => {
-  const { backend, sendClick } = await setUpCharging({ status: 'exhausted', spentTodayFen: 1000 });
+  const { backend, promotionId, sendClick } = await setUpCharging({ status: 'exhausted', spentTodayFen: 1000 });
   await sendClick({ portalClickId: 'C-1' });
   backend.clock.nowMs += DAY_MS;
 
-  expect(await sendClick({ portalClickId: 'C-1' })).toMatchObject({ chargedCount: 0, duplicateCount: 1 });
+  const redelivery = [buildClick(promotionId, { portalClickId: 'C-1' })];
+  const counts = await new ClickProcessor(backend.dependencies).processClicks(redelivery);
+
+  expect(counts).toMatchObject({ chargedCount: 0, duplicateCount: 1 });
 });
 
 test('pauses unclicked promotions too and sends one push when the balance falls below the bid', async () => {

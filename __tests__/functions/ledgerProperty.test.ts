@@ -27,7 +27,11 @@ const click = fc.record({
 const event = fc.oneof(
   {
     weight: 4,
-    arbitrary: fc.record({ type: fc.constant('sendClicks'), clicks: fc.array(click, { minLength: 1, maxLength: 8 }) }),
+    arbitrary: fc.record({
+      type: fc.constant('sendClicks'),
+      instanceIndex: fc.nat(1),
+      clicks: fc.array(click, { minLength: 1, maxLength: 8 }),
+    }),
   },
   fc.record({
     type: fc.constant('payTopUp'),
@@ -55,19 +59,19 @@ async function setUpLedger(termsList) {
   const { dependencies } = backend;
   const advertiser = await seedAdvertiser(backend, { balanceFen: 0 });
   const promotionIds = await Promise.all(termsList.map((promotionTerms) => advertiser.seedPromotion(promotionTerms)));
-  const processor = new ClickProcessor(dependencies);
+  const processors = [new ClickProcessor(dependencies), new ClickProcessor(dependencies)];
   const paidTopUps = [];
   const replies = [];
 
   const handlers = {
-    async sendClicks({ clicks }) {
+    async sendClicks({ instanceIndex, clicks }) {
       const batch = clicks.map((sample) =>
         buildClick(promotionIds[sample.promotionIndex], {
           portalClickId: `C-${sample.clickNumber}`,
           bidPerClickFen: sample.shownBidFen,
         }),
       );
-      replies.push(await processor.processClicks(batch));
+      replies.push(await processors[instanceIndex].processClicks(batch));
     },
     async payTopUp({ amountFen, statuses }) {
       const topUp = { topUpId: randomUUID(), amountFen };

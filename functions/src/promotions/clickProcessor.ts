@@ -9,6 +9,7 @@ import { notifyAgent, type AgentNotification } from '../push/notifyAgent';
 import { MAX_LISTINGS_PER_INCREMENT } from '../statistics/incrementStats';
 import { commitClicks, UNKNOWN_AGENT_ID, type ClickGroup, type CommitResult } from './commitClicks';
 import { PromotionOwners } from './promotionOwners';
+import { RecordedClicks } from './recordedClicks';
 
 /** Keeps a commit of clicks with maximal ids below Firestore's request limit of 10 MiB. */
 const MAX_CLICKS_PER_COMMIT = 2000;
@@ -39,12 +40,14 @@ interface ClickCounts {
  */
 export class ClickProcessor {
   private readonly owners: PromotionOwners;
+  private readonly recordedClicks: RecordedClicks;
   private readonly walletQueues = new Map<string, QueueObject<Click>>();
   private readonly smallGroupQueue: QueueObject<ClickGroup>;
 
   constructor(private readonly dependencies: Dependencies) {
     this.owners = new PromotionOwners(dependencies.db);
-    const commitGroups = asyncify((groups: ClickGroup[]) => commitClicks(dependencies, groups));
+    this.recordedClicks = new RecordedClicks(dependencies.getNowMs);
+    const commitGroups = asyncify((groups: ClickGroup[]) => this.attemptCommit(groups));
     this.smallGroupQueue = cargoQueue<ClickGroup>(commitGroups, SHARED_COMMIT_CONCURRENCY, MAX_GROUPS_PER_COMMIT);
   }
 
@@ -98,10 +101,22 @@ export class ClickProcessor {
     return new Map(commitResults.flatMap((commitResult) => [...commitResult]));
   }
 
-  private commitGroup(group: ClickGroup): Promise<CommitResult> {
-    const commitAlone = (): Promise<CommitResult> => commitClicks(this.dependencies, [group]);
-    if (group.clicks.length > MAX_SMALL_GROUP_CLICK_COUNT) return commitAlone();
-    // The failure of a shared transaction may be due to another wallet.
-    return this.smallGroupQueue.pushAsync<CommitResult>(group).catch(commitAlone);
+  private async commitGroup({ agentId, clicks }: ClickGroup): Promise<CommitResult> {
+    const group = { agentId, clicks: this.recordedClicks.omitRecorded(clicks) };
+    if (group.clicks.length === 0) return new Map();
+
+    const isSmall = group.clicks.length <= MAX_SMALL_GROUP_CLICK_COUNT;
+    const attempt = isSmall ? this.smallGroupQueue.pushAsync<CommitResult>(group) : this.attemptCommit([group]);
+    // The attempt can fail because of another wallet, or of a duplicate that this instance has not seen.
+    const commitResult = await attempt.catch((error: Error & { code?: unknown }) => {
+      this.recordedClicks.noteCommitError(error);
+      return commitClicks(this.dependencies, [group], { shouldReadCharges: true });
+    });
+    this.recordedClicks.addClicks(group.clicks);
+    return commitResult;
+  }
+
+  private attemptCommit(groups: ClickGroup[]): Promise<CommitResult> {
+    return commitClicks(this.dependencies, groups, { shouldReadCharges: this.recordedClicks.shouldReadCharges() });
   }
 }

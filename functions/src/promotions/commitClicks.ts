@@ -52,15 +52,15 @@ function listOwnerPaths({ agentId, clicks }: ClickGroup): string[] {
   return [`wallets/${agentId}`, ...new Set(clicks.map(({ promotionId }) => `promotions/${promotionId}`))];
 }
 
-/** Reads the wallets, the clicked promotions and the existing charges in one round trip. */
+/** Reads the wallets, the clicked promotions and the charges of `clickIds` in one round trip. */
 async function readStates(
   { db, transaction, getChargeRef }: CommitContext,
   groups: ClickGroup[],
+  clickIds: string[],
 ): Promise<{ states: StoredState[]; recordedClickIds: string[] }> {
   const ownerPaths = groups.map(listOwnerPaths);
-  const clickIds = [...new Set(groups.flatMap(({ clicks }) => clicks.map(({ portalClickId }) => portalClickId)))];
-  const ownerRefs = ownerPaths.flat().map((path) => db.doc(path));
-  const snapshots = await transaction.getAll(...clickIds.map(getChargeRef), ...ownerRefs);
+  const refs = [...clickIds.map(getChargeRef), ...ownerPaths.flat().map((path) => db.doc(path))];
+  const snapshots = refs.length > 0 ? await transaction.getAll(...refs) : [];
 
   const ownerSnapshots = snapshots.slice(clickIds.length);
   const states = groups.map((group, index) => {
@@ -137,11 +137,20 @@ function writeSettlement(context: CommitContext, { state, settlement, at }: Sett
   incrementStats(db, transaction, { agentId, day: getShanghaiDay(at), byListing: sumChargesByListing(settledClicks) });
 }
 
-/** Charges `groups`, which each belong to a different wallet, in one transaction. */
-export function commitClicks({ db, getNowMs }: Dependencies, groups: ClickGroup[]): Promise<CommitResult> {
+/**
+ * Charges `groups`, which each belong to a different wallet, in one transaction. Without `shouldReadCharges`, a click
+ * that is already recorded fails the transaction with `ALREADY_EXISTS`.
+ */
+export function commitClicks(
+  { db, getNowMs }: Dependencies,
+  groups: ClickGroup[],
+  { shouldReadCharges }: { shouldReadCharges: boolean },
+): Promise<CommitResult> {
+  const checkedClicks = shouldReadCharges ? groups.flatMap(({ clicks }) => clicks) : [];
+  const clickIds = [...new Set(checkedClicks.map(({ portalClickId }) => portalClickId))];
   return db.runTransaction(async (transaction) => {
     const context = { db, transaction, getChargeRef: createChargeRefLookup(db) };
-    const { states, recordedClickIds } = await readStates(context, groups);
+    const { states, recordedClickIds } = await readStates(context, groups, clickIds);
     const settledGroups: SettledGroup[] = [];
     const commitResult: CommitResult = new Map();
     for (const state of states) {
