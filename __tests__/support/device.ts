@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { terminate } from 'firebase/firestore';
+import { setLogLevel, terminate } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 
 import { readBackendAddress } from '@/dev/backend/address';
@@ -15,9 +15,9 @@ import { createFakeMediaStore } from '@/dev/standIns/fakeMediaStore';
 import { createFakeNotifications } from '@/dev/standIns/fakeNotifications';
 
 import { getFilePath } from './demoMedia';
-import { recoverListenStream } from './listenStreamRecovery';
 
-// A corrupted listen stream can also stall without an error. A retry opens a new stream.
+setLogLevel('silent');
+// The emulator sometimes corrupts a listen stream, after which the SDK waits a minute. A retry opens a new stream.
 jest.retryTimes(2, { logErrorsBeforeRetry: true });
 
 const filesDirectory = mkdtempSync(path.join(tmpdir(), 'menpai-device-'));
@@ -68,7 +68,6 @@ export function createDevice() {
 /** Connects to the emulators, as one run of the app does. */
 export async function connectToBackend(agentId?: string, address: BackendAddress = readBackendAddress()) {
   const firebase = createEmulatorFirebase(address, inMemoryPersistence, randomUUID());
-  const stopRecovery = recoverListenStream(firebase.db);
   if (agentId) await signInAs(firebase, agentId);
   const mediaDevice = {
     copyFile: async ({ uri }, fileName: string) => copyToDevice(uri, fileName),
@@ -80,7 +79,6 @@ export async function connectToBackend(agentId?: string, address: BackendAddress
     firebase,
     mediaStore: createFakeMediaStore(address, firebase, mediaDevice, [0, 0, 0]),
     async closeConnection() {
-      stopRecovery();
       await terminate(firebase.db);
       await deleteApp(firebase.app);
     },
