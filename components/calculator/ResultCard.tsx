@@ -63,7 +63,7 @@ export function ResultCard({ label, amountFen, note, subject, slices, children }
             </View>
           )}
         </Row>
-        <Text variant="figure" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="figure" color="onFill" fit="line">
           {formatResult(amountFen)}
         </Text>
         <Text variant="secondary" color="onFillMuted">

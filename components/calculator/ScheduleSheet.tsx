@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { COMPACT_FONT_SCALE, radius, sizes, spacing } from '@/constants/tokens';
+import { radius, sizes, spacing } from '@/constants/tokens';
 import { groupByYear, MONTHS_PER_YEAR, sumInstallments, type Installment } from '@/domain/calculator/mortgage';
 import { formatFen } from '@/lib/format/money';
 import { createStyles } from '@/lib/theme';
@@ -25,9 +25,7 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }):
           variant={index === 1 && !isHeader ? 'captionStrong' : 'caption'}
           color={isHeader || index === 0 ? 'tertiary' : 'primary'}
           align={index === 0 ? undefined : 'right'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          fit="cell"
           style={[styles.cell, { flex: COLUMN_WEIGHTS[index] }]}
         >
           {cell}

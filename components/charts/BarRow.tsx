@@ -32,25 +32,10 @@ export function BarRow({ label, fraction, value, note, isHighlighted }: BarRowPr
       <Column fill aria-hidden>
         <ProgressBar progress={fraction} />
       </Column>
-      <Text
-        variant="secondaryStrong"
-        align="right"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.value}
-      >
+      <Text variant="secondaryStrong" align="right" fit="cell" style={styles.value}>
         {value}
       </Text>
-      <Text
-        variant="caption"
-        color="tertiary"
-        align="right"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.note}
-      >
+      <Text variant="caption" color="tertiary" align="right" fit="cell" style={styles.note}>
         {note}
       </Text>
     </Row>

@@ -33,7 +33,7 @@ export function Shortcuts(): ReactNode {
           style={styles.shortcut}
         >
           <IconTile icon={icon} tone={tone} size={sizes.button} />
-          <Text variant="secondary" color="secondary" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="secondary" color="secondary" align="center" fit="line">
             {t(`home.shortcuts.${name}`)}
           </Text>
         </Touchable>

@@ -26,7 +26,7 @@ export function LeadHeading({ lead, badge, action, isMuted = false }: LeadHeadin
   return (
     <Column gap="xs">
       <Row gap="sm" justify="space-between">
-        <Text variant="section" color={isMuted ? 'tertiary' : 'primary'} numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="section" color={isMuted ? 'tertiary' : 'primary'} fit="line">
           {joinFacts([t(`clients.kinds.${lead.kind}`), formatBudget(lead, language)])}
         </Text>
         {badge}

@@ -33,7 +33,7 @@ export function CoverPoster({ content, photos }: PosterProps): ReactNode {
       <LinearGradient colors={BODY_COLORS} style={styles.body}>
         <Column gap="xxs">
           <Row gap="sm" align="baseline" wrap>
-            <PosterText variant="figure" style={styles.price} adjustsFontSizeToFit>
+            <PosterText variant="figure" style={styles.price} fit="line">
               {content.price}
             </PosterText>
             <PosterText variant="secondary" color="onFillMuted">

@@ -73,7 +73,7 @@ export function RankCard({ listing, ...estimate }: EstimateProps & { listing: Li
             <Text variant="secondary" color="onFillMuted">
               {t('promotions.rank.title', { district })}
             </Text>
-            <Text variant="figure" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="figure" color="onFill" fit="line">
               {title}
             </Text>
           </Column>

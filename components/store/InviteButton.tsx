@@ -37,7 +37,7 @@ function InvitationDetails(): ReactNode {
   return (
     <>
       <Column gap="xs" align="center" style={styles.codeBox}>
-        <Text variant="figure" color="brand" selectable numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
+        <Text variant="figure" color="brand" selectable fit="line" style={styles.code}>
           {code}
         </Text>
         <Text variant="secondary" color="secondary" align="center">

@@ -46,7 +46,7 @@ export function StoreTotalsCard({ totals }: { totals: Totals | undefined }): Rea
         <Text variant="secondary" color="onFillMuted">
           {t('store.totals.commission')}
         </Text>
-        <Text variant="figure" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="figure" color="onFill" fit="line">
           {totals ? formatYuan(totals.commission) : '–'}
         </Text>
       </Column>

@@ -28,7 +28,7 @@ function CreateCard({
       <Card gap="sm" style={{ flexGrow: 1, padding: spacing.md, paddingRight: spacing.xs }}>
         <IconTile icon={icon} tone={tone} />
         <Column>
-          <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text variant="bodyStrong" fit="cell">
             {action.label}
           </Text>
           <Text variant="caption" color="tertiary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { COMPACT_FONT_SCALE, radius, spacing, type ColorName } from '@/constants/tokens';
+import { radius, spacing, type ColorName } from '@/constants/tokens';
 import { useTheme } from '@/lib/theme';
 
 import type { Option } from './Chip';
@@ -80,9 +80,7 @@ export function StageStepper<Value extends string>({ stages, value, onChange }: 
               variant={isCurrent ? 'captionStrong' : 'caption'}
               color={isCurrent ? 'brand' : 'tertiary'}
               align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              fit="cell"
             >
               {stage.label}
             </Text>

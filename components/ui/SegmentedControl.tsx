@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { COMPACT_FONT_SCALE, radius, shadows, sizes, spacing } from '@/constants/tokens';
+import { radius, shadows, sizes, spacing } from '@/constants/tokens';
 import { createStyles } from '@/lib/theme';
 
 import { CountBadge } from './Badge';
@@ -37,9 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             variant="bodyStrong"
             color={option.value === value ? 'primary' : 'tertiary'}
             align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            fit="cell"
             style={styles.label}
           >
             {option.label}

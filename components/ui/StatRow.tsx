@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, spacing } from '@/constants/tokens';
+import { spacing } from '@/constants/tokens';
 import { useTheme } from '@/lib/theme';
 
 import { Row } from './Layout';
@@ -19,14 +19,7 @@ function StatCell({ stat: { label, value, onPress }, isOnFill }: { stat: Stat; i
   const description = `${label} ${value ?? ''}`.trim();
   const content = (
     <>
-      <Text
-        variant="price"
-        color={isOnFill ? 'onFill' : 'primary'}
-        align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <Text variant="price" color={isOnFill ? 'onFill' : 'primary'} align="center" fit="cell">
         {value ?? '–'}
       </Text>
       <Text variant="caption" color={isOnFill ? 'onFill' : 'tertiary'} align="center">

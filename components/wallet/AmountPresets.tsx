@@ -30,13 +30,7 @@ export function AmountPresets({ selectedFen, onSelect }: AmountPresetsProps): Re
             onPress={() => onSelect(amountFen)}
             style={[styles.preset, isSelected && styles.selected]}
           >
-            <Text
-              variant="section"
-              color={isSelected ? 'brand' : 'primary'}
-              align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Text variant="section" color={isSelected ? 'brand' : 'primary'} align="center" fit="line">
               {label}
             </Text>
           </Touchable>

@@ -34,7 +34,7 @@ export function BalanceCard(): ReactNode {
           <Text variant="secondary" color="onFillMuted">
             {t('wallet.balance')}
           </Text>
-          <Text variant="figure" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="figure" color="onFill" fit="line">
             {balanceFen === undefined ? '–' : formatFen(balanceFen)}
           </Text>
         </Column>
