@@ -1,20 +1,24 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const FIREBASE_PACKAGES = ['firebase/*', 'firebase-admin', 'firebase-functions'];
+const FIREBASE_PACKAGES = ['firebase/*', '@/vendor/firestore', 'firebase-admin', 'firebase-functions'];
 const BARREL_IMPORTS = ['zod', 'date-fns', 'date-fns/locale', 'lucide-react-native'].map((name) => ({
   name,
   allowTypeImports: true,
-  message: 'Import by path (zod/mini, date-fns/format): the package root adds its whole content to the bytecode.',
+  message: 'Import by path (date-fns/format): the package root adds its whole content to the bytecode.',
+}));
+const VENDOR_IMPORTS = ['zod/mini', 'firebase/firestore', 'fflate', 'd3-array', 'd3-shape'].map((name) => ({
+  name,
+  message: 'Import it from "@/vendor/": a direct import adds a second, complete copy to the bytecode.',
 }));
 
-function restrictImports(files, directories, packages = []) {
+function restrictImports(files, directories, packages = [], paths = [...BARREL_IMPORTS, ...VENDOR_IMPORTS]) {
   const group = [...directories.map((directory) => `@/${directory}/*`), ...packages];
   const patterns = [
     { group, message: 'Imports run one way: app → components → hooks → lib → domain, and functions → domain.' },
     { regex: '^(\\.\\./)+(dev|app|components|hooks|lib|domain)/', message: 'Import other layers through "@/".' },
   ];
-  return { files, rules: { 'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }] } };
+  return { files, rules: { 'no-restricted-imports': ['error', { paths, patterns }] } };
 }
 
 module.exports = defineConfig([
@@ -50,7 +54,7 @@ module.exports = defineConfig([
   restrictImports(['hooks/**'], ['dev', 'functions', 'app', 'components'], FIREBASE_PACKAGES),
   restrictImports(['lib/**', 'constants/**'], ['dev', 'functions', 'app', 'components', 'hooks'], FIREBASE_PACKAGES),
   restrictImports(['lib/api/**'], ['dev', 'functions', 'app', 'components', 'hooks']),
-  restrictImports(['functions/**'], ['dev', 'app', 'components', 'hooks', 'lib']),
+  restrictImports(['functions/**'], ['dev', 'app', 'components', 'hooks', 'lib'], [], BARREL_IMPORTS),
   restrictImports(
     ['domain/**'],
     ['dev', 'functions', 'app', 'components', 'hooks', 'lib'],

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as z from '@/vendor/zod';
 
 /** The name, input and result of a callable function, shared by the app and the server. */
 export interface CallableContract<

@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type * as z from 'zod/mini';
 
 import type { CallableContract } from '@/domain/callable';
 import type { AppError } from '@/domain/errors';
 import { callFunction } from '@/lib/api/callables';
 import { useServices } from '@/lib/services/context';
+import type * as z from '@/vendor/zod';
 
 /** Calls a Cloud Function at once. Use it for actions that need a connection; edits go through `RecordWriter`. */
 export function useCallable<Input extends z.ZodMiniType, Result extends z.ZodMiniType>(

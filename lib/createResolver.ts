@@ -1,6 +1,7 @@
 import { toNestErrors } from '@hookform/resolvers';
 import type { FieldError, FieldValues, Resolver } from 'react-hook-form';
-import type * as z from 'zod/mini';
+
+import type * as z from '@/vendor/zod';
 
 /**
  * Reports the first issue of each field. Metro resolves `@hookform/resolvers/zod` to its CommonJS build, which would

@@ -5,7 +5,7 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const MAX_BYTECODE_BYTES = 8_200_000;
+const MAX_BYTECODE_BYTES = 7_500_000;
 const DEV_SOURCE_PATTERN = /^(\.\.\/|\/)*dev\//;
 
 function runCommand(command, commandArguments, options = {}) {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
 
 import { createResolver } from '@/lib/createResolver';
 import { spacing } from '@/constants/tokens';
 import { mobilePhoneSchema } from '@/domain/auth/contracts';
 import type { CodeRequest } from '@/hooks/useSignIn';
+import * as z from '@/vendor/zod';
 
 import { Button } from '../ui/Button';
 import { CheckMark } from '../ui/CheckMark';

@@ -1,8 +1,8 @@
-import { arc, pie } from 'd3-shape';
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { palettes } from '@/constants/tokens';
+import { arc, pie } from '@/vendor/d3';
 
 const OUTER_RADIUS = 38;
 const INNER_RADIUS = 26;

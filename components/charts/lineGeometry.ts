@@ -1,5 +1,4 @@
-import { nice, ticks } from 'd3-array';
-import { area, curveMonotoneX } from 'd3-shape';
+import { area, curveMonotoneX, nice, ticks } from '@/vendor/d3';
 
 const VALUE_TICK_COUNT = 3;
 

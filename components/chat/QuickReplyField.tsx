@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type * as z from 'zod/mini';
 
 import { sizes, spacing } from '@/constants/tokens';
 import type { quickRepliesFormSchema } from '@/domain/chats/forms';
 import { translateFieldError } from '@/lib/i18n/errorMessages';
+import type * as z from '@/vendor/zod';
 
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import * as z from 'zod/mini';
 
 import { createResolver } from '@/lib/createResolver';
+import * as z from '@/vendor/zod';
 
 import { Button } from './Button';
 import { ChipGroup } from './Chip';

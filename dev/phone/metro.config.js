@@ -2,4 +2,8 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.resolve(__dirname, '../..')] };
+const config = getDefaultConfig(__dirname);
+config.transformer.babelTransformerPath = require.resolve('../../scripts/vendorTransformer');
+config.watchFolders = [path.resolve(__dirname, '../..')];
+
+module.exports = config;

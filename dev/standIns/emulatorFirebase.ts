@@ -1,8 +1,8 @@
 import { connectAuthEmulator, signInWithCustomToken, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebase, type Firebase } from '@/lib/api/firebase';
+import { connectFirestoreEmulator } from '@/vendor/firestore';
 
 import { getServiceUrl, PROJECT_ID, type BackendAddress } from '../settings';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import type { OwnedRecord } from '../record';
 import { buildTextSchema } from '../schemas';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import { citySchema } from '../schemas';
 import { invitationCodeSchema, nameSchema, serviceDistrictsSchema } from './contracts';

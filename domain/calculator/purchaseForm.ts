@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import type { Deal } from '../deals/deal';
 import { DEFAULT_COMMISSION_PERCENT } from '../deals/terms';

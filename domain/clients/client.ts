@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import { LISTING_KINDS, MAX_AREA_M2, MAX_PRICE } from '../listings/listing';
 import type { OwnedRecord } from '../record';

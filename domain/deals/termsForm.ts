@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import { MAX_PRICE, type ListingKind } from '../listings/listing';
 import { buildNumberField } from '../parsing/fields';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import { daySchema, externalIdSchema } from '../schemas';
 import type { Counters } from '../statistics/counters';

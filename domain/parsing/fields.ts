@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 /** Builds the schema of a text field: `parseText` reads the typed text, and `valueSchema` validates the number. */
 export function buildNumberField<Value extends number | null>(

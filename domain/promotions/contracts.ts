@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import { daySchema, externalIdSchema, isoTimeSchema, recordIdSchema } from '../schemas';
 import { OPEN_PROMOTION_STATUSES, PORTAL_CHANNELS, type PromotionTerms } from './promotion';

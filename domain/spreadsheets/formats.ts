@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as z from '@/vendor/zod';
 
 import { clientContentSchema, EMPTY_CLIENT_CONTENT, type ClientContent } from '../clients/client';
 import { buildEmptyListingContent, listingContentSchema, type ListingContent } from '../listings/listing';

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, zipSync } from '@/vendor/fflate';
 
 import type { Language } from '../language';
 import { getName } from './choices';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import { LISTING_KINDS, type ListingKind } from '../listings/listing';
 import { citySchema, districtSchema } from '../schemas';

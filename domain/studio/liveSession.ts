@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import type { PortalSync } from '../portal/portalSync';
 import type { OwnedRecord } from '../record';

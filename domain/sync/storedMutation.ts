@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/vendor/zod';
 
 import { MIRRORED_COLLECTIONS } from '../collections';
 

@@ -1,7 +1,7 @@
 import { httpsCallable } from 'firebase/functions';
-import type * as z from 'zod/mini';
 
 import type { CallableContract } from '@/domain/callable';
+import type * as z from '@/vendor/zod';
 
 import { throwAppError } from './errors';
 import type { Firebase } from './firebase';

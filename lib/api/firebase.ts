@@ -1,9 +1,9 @@
 import { initializeApp, type FirebaseApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/callable';
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache, type Firestore } from '@/vendor/firestore';
 
 export interface Firebase {
   app: FirebaseApp;

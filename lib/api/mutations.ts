@@ -1,8 +1,7 @@
-import { doc, getDocFromServer, runTransaction, serverTimestamp, type DocumentSnapshot } from 'firebase/firestore';
-
 import { decodeRecord, type FieldValues } from '@/domain/record';
 import { listChangedFields, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
 import { explainRefusal, findUpdateFailure } from '@/domain/sync/refusal';
+import { doc, getDocFromServer, runTransaction, serverTimestamp, type DocumentSnapshot } from '@/vendor/firestore';
 
 import { throwAppError, toAppError } from './errors';
 import type { Firebase } from './firebase';

@@ -1,3 +1,6 @@
+import type { AppError } from '@/domain/errors';
+import type { QueryDefinition } from '@/domain/query';
+import { decodeRecord } from '@/domain/record';
 import {
   collection,
   collectionGroup,
@@ -13,11 +16,7 @@ import {
   where,
   type Query,
   type QueryConstraint,
-} from 'firebase/firestore';
-
-import type { AppError } from '@/domain/errors';
-import type { QueryDefinition } from '@/domain/query';
-import { decodeRecord } from '@/domain/record';
+} from '@/vendor/firestore';
 
 import { throwAppError, toAppError } from './errors';
 import type { Firebase } from './firebase';

@@ -1,7 +1,7 @@
-import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { maskPhonesInText } from '@/domain/phonesInText';
+import * as z from '@/vendor/zod';
 
 import type { AccountStorage } from '../sync/accountStorage';
 

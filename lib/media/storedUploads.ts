@@ -1,8 +1,7 @@
-import * as z from 'zod/mini';
-
 import { MEDIA_TYPES, type MediaType } from '@/domain/media/contracts';
 import { isUploadStale } from '@/domain/media/retention';
 import { listStrings } from '@/domain/sync/mutation';
+import * as z from '@/vendor/zod';
 
 import { AUTOSAVE_KEY_PREFIX } from '../autosave';
 import type { AccountStorage } from '../sync/accountStorage';

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { strFromU8, strToU8 } from 'fflate';
 
 import { AppError } from '@/domain/errors';
 import { MAX_FILE_BYTES, type ImportRequest } from '@/domain/spreadsheets/contracts';
+import { strFromU8, strToU8 } from '@/vendor/fflate';
 
 import type { DeviceFiles } from '../services/types';
 

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+
+import * as z from '@/vendor/zod';
 
 const preferencesSchema = z.object({
   language: z.enum(['system', 'zh', 'en']),

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import type { OwnedRecord } from '@/domain/record';
+import * as z from '@/vendor/zod';
 
 import type { AccountStorage } from './accountStorage';
 

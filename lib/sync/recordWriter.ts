@@ -1,11 +1,10 @@
-import type * as z from 'zod/mini';
-
 import type { CallableContract } from '@/domain/callable';
 import { getRecordPath, type CollectionName, type RecordTypes } from '@/domain/collections';
 import { MASKED_PHONE_FIELDS, setContactPhoneContract } from '@/domain/contacts/contracts';
 import { maskPhone } from '@/domain/phone';
 import type { FieldValues, RecordContent } from '@/domain/record';
 import { listChangedFields, pickFields } from '@/domain/sync/mutation';
+import type * as z from '@/vendor/zod';
 
 import type { MutationQueue, NewMutation } from './mutationQueue';
 

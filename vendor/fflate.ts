@@ -1,0 +1,1 @@
+export { strFromU8, strToU8, zipSync } from 'fflate';

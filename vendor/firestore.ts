@@ -1,0 +1,23 @@
+export type * from 'firebase/firestore';
+export {
+  collection,
+  collectionGroup,
+  connectFirestoreEmulator,
+  disableNetwork,
+  doc,
+  documentId,
+  enableNetwork,
+  getDocFromServer,
+  getDocsFromServer,
+  initializeFirestore,
+  limit,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  onSnapshot,
+  orderBy,
+  query,
+  runTransaction,
+  serverTimestamp,
+  startAfter,
+  where,
+} from 'firebase/firestore';
