@@ -6,6 +6,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 const sharedConfig = {
+  // A retried test must not find the spies of its failed attempt.
+  restoreMocks: true,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/tmp/', '<rootDir>/dev/preview/dist/'],
 };

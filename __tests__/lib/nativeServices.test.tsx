@@ -82,8 +82,6 @@ describe('date picker', () => {
     return <NativeDateTimePicker {...props} {...overrides} />;
   }
 
-  afterEach(() => jest.restoreAllMocks());
-
   test('confirms minimumMs when valueMs is earlier and the agent changes nothing', async () => {
     const onConfirm = jest.fn();
     render(buildPicker({ minimumMs: valueMs + DAY_MS, onConfirm }), { wrapper: KitProviders });

@@ -243,8 +243,6 @@ describe('cost of the list', () => {
     return { listing, closeApp };
   }
 
-  afterEach(() => jest.restoreAllMocks());
-
   test('renders only the row of a changed listing', async () => {
     const renderRow = jest.spyOn(listingRowModule, 'ListingRow');
     const { listing, closeApp } = await launchWithListings('/listings');

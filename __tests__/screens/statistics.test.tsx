@@ -178,8 +178,6 @@ describe('own results', () => {
   });
 
   describe('offline, days after the last fetch', () => {
-    afterEach(() => jest.restoreAllMocks());
-
     async function restartOfflineLater(url) {
       const { agentId, listing } = await seedXiamenListing();
       await seedCounters(backend, listing, { views: 120, spendFen: 2500 });

@@ -13,10 +13,11 @@ import { seedActivity, seedStore } from '../support/storeBuilders';
 import { waitForStoredText } from '../support/storedText';
 
 const READ_ONLY_NOTICE = 'This belongs to Wang Lei. You can only view it.';
-const createQueryClient = jest.spyOn(queryCache, 'createQueryClient');
+
+beforeEach(() => void jest.spyOn(queryCache, 'createQueryClient'));
 
 function serializeQueryCache() {
-  const queries = createQueryClient.mock.results.at(-1).value.getQueryCache().getAll();
+  const queries = queryCache.createQueryClient.mock.results.at(-1).value.getQueryCache().getAll();
   return JSON.stringify(queries.map(({ state }) => state.data));
 }
 
