@@ -1,4 +1,4 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 
 import { settleClicks, type SettledClick, type Settlement, type WalletState } from '@/domain/promotions/charging';
 import type { Click } from '@/domain/promotions/contracts';
@@ -34,17 +34,8 @@ interface SettledGroup {
   at: number;
 }
 
-type CommitContext = TransactionContext & { getChargeRef: (portalClickId: string) => DocumentReference };
-
-/** Keeps each reference, because a commit needs it for the read and again for the write. */
-function createChargeRefLookup(db: Firestore): CommitContext['getChargeRef'] {
-  const charges = db.collection('clickCharges');
-  const refsByClickId = new Map<string, DocumentReference>();
-  return (portalClickId) => {
-    const ref = refsByClickId.get(portalClickId) ?? charges.doc(hashId(portalClickId));
-    refsByClickId.set(portalClickId, ref);
-    return ref;
-  };
+function getChargeRef(charges: CollectionReference, portalClickId: string): DocumentReference {
+  return charges.doc(hashId(portalClickId));
 }
 
 function listOwnerPaths({ agentId, clicks }: ClickGroup): string[] {
@@ -54,12 +45,14 @@ function listOwnerPaths({ agentId, clicks }: ClickGroup): string[] {
 
 /** Reads the wallets, the clicked promotions and the charges of `clickIds` in one round trip. */
 async function readStates(
-  { db, transaction, getChargeRef }: CommitContext,
+  { db, transaction }: TransactionContext,
   groups: ClickGroup[],
   clickIds: string[],
 ): Promise<{ states: StoredState[]; recordedClickIds: string[] }> {
   const ownerPaths = groups.map(listOwnerPaths);
-  const refs = [...clickIds.map(getChargeRef), ...ownerPaths.flat().map((path) => db.doc(path))];
+  const charges = db.collection('clickCharges');
+  const chargeRefs = clickIds.map((clickId) => getChargeRef(charges, clickId));
+  const refs = [...chargeRefs, ...ownerPaths.flat().map((path) => db.doc(path))];
   const snapshots = refs.length > 0 ? await transaction.getAll(...refs) : [];
 
   const ownerSnapshots = snapshots.slice(clickIds.length);
@@ -107,8 +100,9 @@ function sumChargesByListing(settledClicks: SettledClick[]): Record<string, Coun
   return countersByListing;
 }
 
-function writeSettlement(context: CommitContext, { state, settlement, at }: SettledGroup): void {
-  const { db, transaction, getChargeRef } = context;
+function writeSettlement(context: TransactionContext, { state, settlement, at }: SettledGroup): void {
+  const { db, transaction } = context;
+  const charges = db.collection('clickCharges');
   const { agentId } = state;
   const { balanceFen, settledClicks } = settlement;
 
@@ -127,7 +121,7 @@ function writeSettlement(context: CommitContext, { state, settlement, at }: Sett
       updatedAt: at,
     };
     if (noChargeReason) charge.noChargeReason = noChargeReason;
-    transaction.create(getChargeRef(portalClickId), charge);
+    transaction.create(getChargeRef(charges, portalClickId), charge);
   }
   for (const [index, storedPromotion] of state.promotions.entries()) {
     updateChangedFields(context, 'promotions', storedPromotion, settlement.promotions[index] ?? {});
@@ -149,7 +143,7 @@ export function commitClicks(
   const checkedClicks = shouldReadCharges ? groups.flatMap(({ clicks }) => clicks) : [];
   const clickIds = [...new Set(checkedClicks.map(({ portalClickId }) => portalClickId))];
   return db.runTransaction(async (transaction) => {
-    const context = { db, transaction, getChargeRef: createChargeRefLookup(db) };
+    const context = { db, transaction };
     const { states, recordedClickIds } = await readStates(context, groups, clickIds);
     const settledGroups: SettledGroup[] = [];
     const commitResult: CommitResult = new Map();
