@@ -6,6 +6,7 @@ import { buildSignedHeaders } from '@/functions/src/partners/signature';
 import { callFunctionByName } from '@/lib/api/callables';
 
 import { backend } from '../support/backend';
+import { buildPortalMessage } from '../support/chatBuilders';
 import { listFunctionNames } from '../support/cloudFunctions';
 import { connectToBackend } from '../support/device';
 import { postWebhook } from '../support/sandbox';
@@ -53,4 +54,13 @@ describe.each(listFunctionNames('httpsTrigger'))('%s', (name) => {
   test('replies 413 above 1 MB', async () => {
     expect((await postWebhook(name, { padding: 'x'.repeat(1024 * 1024) })).status).toBe(413);
   });
+});
+
+test('a webhook stores text that the partner truncated inside an emoji', async () => {
+  const { id: agentId } = await backend.seedAgent();
+  const message = buildPortalMessage(agentId, '🏠🏠'.slice(0, 3), { sentAt: new Date() });
+
+  await postWebhook('portalMessageWebhook', message);
+
+  expect(await backend.listRecords('chats', agentId)).toMatchObject([{ lastMessage: { text: '🏠\ufffd' } }]);
 });

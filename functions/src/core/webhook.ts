@@ -6,6 +6,8 @@ import { AppError } from '@/domain/errors';
 import { hasValidSignature } from '../partners/signature';
 import { MAX_BODY_BYTES } from './input';
 
+const ESCAPED_SURROGATE_PATTERN = /\\ud[89a-f]/i;
+
 interface WebhookReply {
   status: number;
   body: object;
@@ -13,6 +15,13 @@ interface WebhookReply {
 
 function buildErrorReply(status: number, error: string): WebhookReply {
   return { status, body: { error } };
+}
+
+/** Firestore refuses an unpaired surrogate, which a partner sends when it truncates text inside an emoji. */
+function replaceUnpairedSurrogates(body: unknown): unknown {
+  return JSON.parse(JSON.stringify(body), (_key, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
 }
 
 /** Replies 400 to `invalidInput`, and 503 to any other error so that the partner redelivers. */
@@ -26,11 +35,13 @@ export async function handleWebhook(
   if (rawBody.length > MAX_BODY_BYTES) {
     return buildErrorReply(413, `body (${rawBody.length} bytes) exceeds ${MAX_BODY_BYTES} bytes`);
   }
-  if (!hasValidSignature(secret, rawBody.toString(), headers)) {
+  const bodyText = rawBody.toString();
+  if (!hasValidSignature(secret, bodyText, headers)) {
     return buildErrorReply(401, 'webhook-signature is missing, wrong or stale');
   }
   try {
-    return { status: 200, body: (await handleBody(request.body)) ?? {} };
+    const body = ESCAPED_SURROGATE_PATTERN.test(bodyText) ? replaceUnpairedSurrogates(request.body) : request.body;
+    return { status: 200, body: (await handleBody(body)) ?? {} };
   } catch (error) {
     if (error instanceof AppError && error.code === 'invalidInput') return buildErrorReply(400, error.message);
     logger.error('Webhook failed', error);
