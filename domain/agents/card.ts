@@ -18,7 +18,9 @@ export const cardFormSchema = z.object({
 export type PublicProfile = z.output<typeof cardFormSchema> & Pick<Agent, 'storeName' | 'contactVisible'>;
 
 export function buildPublicProfile(agent: Agent): PublicProfile {
-  const { photoUrl, name, city, districts, licenseNumber, storeName, contactVisible } = agent;
+  const { photoUrl, city, districts, licenseNumber, contactVisible } = agent;
+  const name = maskPhonesInText(agent.name).text;
   const introduction = maskPhonesInText(agent.introduction).text;
+  const storeName = agent.storeName && maskPhonesInText(agent.storeName).text;
   return { photoUrl, name, city, districts, licenseNumber, introduction, storeName, contactVisible };
 }

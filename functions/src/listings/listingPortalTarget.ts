@@ -5,6 +5,8 @@ import { maskPhonesInText } from '@/domain/phonesInText';
 import { putListing, withdrawListing, type PortalListing } from '../partners/portalListings';
 import type { PortalTarget } from '../portal/portalSync';
 
+const FREE_TEXT_FIELDS = ['community', 'address', 'title', 'description'] as const;
+
 export const listingPortalTarget: PortalTarget<'listings', PortalListing | 'withdrawn', { portalRef?: string }> = {
   collection: 'listings',
   buildPayload(listing) {
@@ -14,10 +16,9 @@ export const listingPortalTarget: PortalTarget<'listings', PortalListing | 'with
     // Listing the public fields, rather than omitting the private ones, keeps a new field private by default.
     const publicFields = Object.keys(publicListingSchema.shape);
     const publicListing = Object.fromEntries(Object.entries(listing).filter(([field]) => publicFields.includes(field)));
-    const maskedText = {
-      title: maskPhonesInText(listing.title).text,
-      description: maskPhonesInText(listing.description).text,
-    };
+    const maskedText = Object.fromEntries(
+      FREE_TEXT_FIELDS.map((field) => [field, maskPhonesInText(listing[field]).text]),
+    );
     return {
       ...publicListing,
       ...maskedText,

@@ -108,7 +108,7 @@ export const listingEditor = {
   characterCount: '{{length}} characters',
   charactersMissing_one: '{{count}} more character earns {{points}} points',
   charactersMissing_other: '{{count}} more characters earn {{points}} points',
-  phoneInText: 'Everyone on the portal would see this phone number. Buyers can already reach you by masked call.',
+  phoneInText: 'The portal will show this phone number masked. Buyers can already reach you by masked call.',
   advertising: {
     rules: {
       superlative: '“{{phrases}}”: advertising law forbids superlatives.',

@@ -110,7 +110,7 @@ export const listingEditor: Translation<typeof english> = {
   },
   characterCount: '已写{{length}}字',
   charactersMissing_other: '再写{{count}}字可加{{points}}分',
-  phoneInText: '这里的电话号码会在平台公开展示。客户可通过隐私号联系你，建议删除。',
+  phoneInText: '这里的电话号码在平台上会打码显示。客户可通过隐私号联系你，建议删除。',
   advertising: {
     rules: {
       superlative: '“{{phrases}}”：《广告法》禁止使用绝对化用语。',
