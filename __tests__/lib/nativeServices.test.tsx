@@ -1,14 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import NetInfo from '@react-native-community/netinfo';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as ExpoNotifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { NativeDateTimePicker } from '@/components/native/NativeDateTimePicker';
 import { Photo } from '@/components/ui/Photo';
 import { DAY_MS } from '@/domain/time';
 import { ServicesContext } from '@/lib/services/context';
 import { deviceFiles } from '@/lib/services/deviceFiles';
+import { createNetworkStore } from '@/lib/services/network';
 import { createNotifications } from '@/lib/services/notifications';
 
 import { KitProviders } from '../support/KitProviders';
@@ -46,6 +48,16 @@ test.each([
   );
 
   expect(screen.UNSAFE_getByType(Image).props.source).toBe(expectedSource);
+});
+
+test('reads the network state again on the return to the foreground', () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  createNetworkStore();
+  const [, onChange] = addEventListener.mock.lastCall;
+
+  onChange('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 describe('notifications', () => {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { NetworkStore } from './types';
@@ -11,5 +12,7 @@ export function createNetworkStore(): NetworkStore {
     const isOnline = isConnected !== false;
     if (isOnline !== network.getState().isOnline) network.setState({ isOnline });
   });
+  // iOS reports no change to an app in the background.
+  AppState.addEventListener('change', (state) => state === 'active' && NetInfo.refresh());
   return network;
 }
