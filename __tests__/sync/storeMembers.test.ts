@@ -1,4 +1,5 @@
 import { leaveStore, transferManagerRole } from '@/functions/src/stores/changeMembership';
+import { StoreMembers } from '@/lib/sync/storeMembers';
 
 import { backend } from '../support/backend';
 import { buildClient } from '../support/builders';
@@ -97,4 +98,20 @@ test('gives a new manager the complete member list, never a partial one', async 
   await waitUntil(() => memberCounts.some(Boolean));
 
   expect(memberCounts.find(Boolean)).toBe(3);
+});
+
+test('reopens a member listener that the server ended with an error', async () => {
+  const { manager, member } = await seedStore(backend);
+  const { firebase } = await createPhone().openAccount(member.id);
+  const restartListener = jest.fn();
+  const mirrors = { retainAgents: jest.fn(), getMirror: () => ({ restartListener }) };
+  const members = new StoreMembers(firebase, mirrors, member.id, 200);
+  members.setManagedStore(member.storeId);
+  await waitUntil(() => restartListener.mock.lastCall);
+
+  await transferManagerRole(backend.dependencies, { agentId: member.id }, manager);
+
+  await waitUntil(() => members.store.getState().members.length > 0);
+  expect(members.store.getState().members).toHaveLength(3);
+  members.setManagedStore(null);
 });

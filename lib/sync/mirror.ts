@@ -14,7 +14,7 @@ import type { MirrorContent, MirrorStorage } from './mirrorStorage';
 /** `updatedAt` is the time of the request, so a write can commit after one with a newer timestamp. */
 const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;
 /** Firestore reconnects a listener by itself, but never reopens one that the server ended with an error. */
-const RESTART_DELAY_MS = 30 * SECOND_MS;
+export const RESTART_DELAY_MS = 30 * SECOND_MS;
 
 interface MirrorState<Item> extends MirrorContent<Item> {
   /** True once the stored records have been read. */

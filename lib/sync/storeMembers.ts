@@ -5,6 +5,7 @@ import { QUERIES } from '@/domain/agents/queries';
 
 import type { Firebase } from '../api/firebase';
 import { watchDocuments } from '../api/queries';
+import { RESTART_DELAY_MS } from './mirror';
 import type { MirrorRegistry } from './mirrorRegistry';
 
 /** Whose records a screen shows. Only a manager can select more than their own. */
@@ -29,6 +30,7 @@ export class StoreMembers {
     private readonly firebase: Firebase,
     private readonly mirrors: MirrorRegistry,
     private readonly agentId: string,
+    private readonly restartDelayMs = RESTART_DELAY_MS,
   ) {}
 
   setManagedStore(storeId: string | null): void {
@@ -36,7 +38,7 @@ export class StoreMembers {
     this.managedStoreId = storeId;
     this.stopListener?.();
     this.setMembers([]);
-    if (storeId) this.stopListener = this.watchMembers(storeId);
+    if (storeId) this.watchMembers(storeId);
   }
 
   /** Ends a filter on one colleague, which would hide the manager's own records. */
@@ -44,9 +46,9 @@ export class StoreMembers {
     if (this.store.getState().scope.kind === 'agent') this.store.setState({ scope: OWN_SCOPE });
   }
 
-  private watchMembers(storeId: string): () => void {
+  private watchMembers(storeId: string): void {
     const membersById = new Map<string, Agent>();
-    return watchDocuments<Agent>(
+    this.stopListener = watchDocuments<Agent>(
       this.firebase,
       { definition: QUERIES.storeMembers, values: [storeId] },
       ({ changedItems, removedIds, isFromServer }) => {
@@ -57,6 +59,8 @@ export class StoreMembers {
         this.setMembers([...membersById.values()].sort((left, right) => left.createdAt - right.createdAt));
       },
       () => {
+        const timer = setTimeout(() => this.watchMembers(storeId), this.restartDelayMs);
+        this.stopListener = () => clearTimeout(timer);
         this.setMembers([]);
         // A denial means that the role has changed, and it can arrive without the changed profile.
         this.mirrors.getMirror('agents').restartListener();
