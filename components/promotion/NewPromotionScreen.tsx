@@ -7,7 +7,6 @@ import { getQualityScore } from '@/domain/listings/quality';
 import { startPromotionContract } from '@/domain/promotions/contracts';
 import type { PromotionTerms } from '@/domain/promotions/promotion';
 import { suggestTerms } from '@/domain/promotions/termsForm';
-import { useAccount } from '@/hooks/useAccount';
 import { useCallable } from '@/hooks/useCallable';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useToday } from '@/hooks/useNow';
@@ -29,7 +28,6 @@ import { useTermsForm } from './useTermsForm';
 
 export function NewPromotionScreen({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
-  const { members } = useAccount();
   const isOnline = useIsOnline();
   const balanceFen = useBalanceFen();
   const threshold = useBidThreshold(listing);
@@ -41,7 +39,6 @@ export function NewPromotionScreen({ listing }: { listing: Listing }): ReactNode
 
   async function submitTerms(terms: PromotionTerms): Promise<void> {
     const { status } = await startPromotion.mutateAsync({ promotionId, listingId: listing.id, ...terms });
-    members.includeOwnRecords();
     if (status === 'active') playSuccessHaptic();
     showToast(t(`promotions.results.${status}`));
     await offerPushPermission();
