@@ -17,13 +17,20 @@ import { useScopedQueryMeta } from './useScopedQueries';
 
 const definition = QUERIES.dailyStatsSince;
 
+/** A day count, or the calendar month, which keeps one persisted query although its day count changes daily. */
+type Period = number | 'month';
+
 interface DailyStatsResource extends Resource<DailyStats[]> {
   /** Today, or the day of the last fetch while the later days are unknown. */
   lastDay: Day;
 }
 
-/** Returns the documents of the `dayCount` days up to `lastDay`; a day without events has none. Today's is live. */
-export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): DailyStatsResource {
+function getFirstDay(period: Period, lastDay: Day): Day {
+  return period === 'month' ? `${lastDay.slice(0, 7)}-01` : addDays(lastDay, 1 - period);
+}
+
+/** Returns the documents of `period` up to `lastDay`; a day without events has none. Today's is live. */
+export function useDailyStats(period: Period, scope: Scope = OWN_SCOPE): DailyStatsResource {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
   const agentIds = useScopeAgentIds(scope);
@@ -32,12 +39,12 @@ export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): Daily
   const isOnline = useIsOnline();
 
   const query = useQuery<DailyStats[]>({
-    queryKey: ['dailyStats', agentIds, dayCount],
+    queryKey: ['dailyStats', agentIds, period],
     meta,
     staleTime: ({ state }) => (state.dataUpdatedAt < getDayStartMs(today) ? 0 : HOUR_MS),
     async queryFn() {
       const requests = agentIds.map((agentId) =>
-        fetchDocuments<DailyStats>(firebase, { definition, values: [agentId, addDays(today, 1 - dayCount)] }),
+        fetchDocuments<DailyStats>(firebase, { definition, values: [agentId, getFirstDay(period, today)] }),
       );
       return (await Promise.all(requests)).flat();
     },
@@ -46,7 +53,7 @@ export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): Daily
   const isReady = resource.status === 'ready';
   const isOutdated = isReady && query.dataUpdatedAt < getDayStartMs(today);
   const lastDay = isOutdated ? getShanghaiDay(query.dataUpdatedAt) : today;
-  const firstDay = addDays(lastDay, 1 - dayCount);
+  const firstDay = getFirstDay(period, lastDay);
   const { refetch } = query;
 
   // A query that becomes stale at midnight is not fetched again while its screen stays mounted.
@@ -56,7 +63,7 @@ export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): Daily
 
   useEffect(() => {
     if (!isReady) return;
-    const queryKey = ['dailyStats', agentIds, dayCount];
+    const queryKey = ['dailyStats', agentIds, period];
 
     function mergeDocuments({ changedItems }: { changedItems: DailyStats[] }): void {
       const { data: documents = [], dataUpdatedAt } = queryClient.getQueryState<DailyStats[]>(queryKey) ?? {};
@@ -71,14 +78,14 @@ export function useDailyStats(dayCount: number, scope: Scope = OWN_SCOPE): Daily
       ),
     );
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [firebase, queryClient, agentIds, dayCount, today, isReady]);
+  }, [firebase, queryClient, agentIds, period, today, isReady]);
 
   return { ...resource, lastDay, data: resource.data?.filter(({ day }) => day >= firstDay && day <= lastDay) ?? [] };
 }
 
-/** Returns the agent's documents of the `dayCount` days up to today, or undefined while one of those days is unknown. */
-export function useCurrentDailyStats(dayCount: number): DailyStats[] | undefined {
+/** Returns the agent's documents of `period` up to today, or undefined while one of those days is unknown. */
+export function useCurrentDailyStats(period: Period): DailyStats[] | undefined {
   const today = useToday();
-  const { data, status, lastDay } = useDailyStats(dayCount);
+  const { data, status, lastDay } = useDailyStats(period);
   return status === 'ready' && lastDay === today ? data : undefined;
 }

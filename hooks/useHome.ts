@@ -14,7 +14,8 @@ import { useNewLeads } from './useLeads';
 import { useListings } from './useListings';
 import { useToday } from './useNow';
 import { useProfile } from './useProfile';
-import { useRecord, useRecords, type Resource } from './useRecords';
+import { useRecords, type Resource } from './useRecords';
+import { useBalanceFen } from './useWallet';
 
 /** A figure is null until it is known. */
 type TodayFigures = Record<'newLeadCount' | 'unreadChatCount' | 'spendFen' | 'balanceFen', number | null>;
@@ -24,13 +25,13 @@ export function useTodayFigures(): TodayFigures {
   const leads = useNewLeads();
   const unreadChats = useUnreadChatCount();
   const stats = useCurrentDailyStats(1);
-  const wallet = useRecord('wallets', useAccount().agentId);
+  const balanceFen = useBalanceFen();
   const todaysLeads = leads.data.filter(({ pushedAt }) => getShanghaiDay(pushedAt) === today);
   return {
     newLeadCount: leads.status === 'ready' ? todaysLeads.length : null,
     unreadChatCount: unreadChats.status === 'ready' ? unreadChats.data : null,
     spendFen: stats ? sumCounters(stats).spendFen : null,
-    balanceFen: wallet.data?.balanceFen ?? null,
+    balanceFen: balanceFen ?? null,
   };
 }
 
@@ -45,11 +46,11 @@ interface FirstSteps {
 }
 
 export function useFirstSteps(): FirstSteps {
-  const { introduction, photoUrl, id: agentId } = useProfile();
+  const { introduction, photoUrl } = useProfile();
   const listings = useRecords('listings');
   const clients = useRecords('clients');
   const resources = [listings, clients, useRecords('leads'), useRecords('chats')];
-  const balanceFen = useRecord('wallets', agentId).data?.balanceFen;
+  const balanceFen = useBalanceFen();
   const isKnown = resources.every(({ status }) => status === 'ready');
   const isDone = {
     listing: listings.data.some(({ status }) => status !== 'draft'),

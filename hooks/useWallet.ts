@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Promotion } from '@/domain/promotions/promotion';
@@ -13,12 +13,12 @@ import { PERSISTED_QUERY } from '@/lib/stores/queryCache';
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useConnection';
 import { useCurrentDailyStats } from './useDailyStats';
-import { useToday } from './useNow';
 import { usePromotions } from './usePromotions';
 import { useQueryResource } from './useQueryResource';
 import { useRecord, useRecords, type Resource } from './useRecords';
 
 const CHARGE_PAGE_SIZE = 30;
+const CHARGES_QUERY_KEY = ['clickCharges'];
 
 interface ChargeHistory extends Resource<ChargeHistoryRow[]> {
   hasNextPage: boolean;
@@ -33,8 +33,7 @@ export function useBalanceFen(): number | undefined {
 
 /** Returns the daily statistics from the first day of the month to today, or undefined while they are unknown. */
 export function useMonthStats(): DailyStats[] | undefined {
-  const dayOfMonth = Number(useToday().slice(-2));
-  return useCurrentDailyStats(dayOfMonth);
+  return useCurrentDailyStats('month');
 }
 
 export function useTopUps(): Resource<TopUp[]> {
@@ -54,14 +53,24 @@ function getNextCursor(page: ClickCharge[]): unknown[] | undefined {
   return lastCharge && [lastCharge.at, lastCharge.id];
 }
 
+/** A refetch reads every cached page, and the cache outlasts the screen and the app's run. */
+async function removeOlderPages(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: CHARGES_QUERY_KEY });
+  queryClient.setQueryData<InfiniteData<ClickCharge[]>>(
+    CHARGES_QUERY_KEY,
+    (history) => history && { pages: history.pages.slice(0, 1), pageParams: history.pageParams.slice(0, 1) },
+  );
+}
+
 export function useChargeHistory(): ChargeHistory {
+  const queryClient = useQueryClient();
   const { firebase } = useServices();
   const { agentId } = useAccount();
   const isOnline = useIsOnline();
   const balanceFen = useBalanceFen();
   const dailyStats = useMonthStats() ?? [];
   const { data, isError, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['clickCharges'],
+    queryKey: CHARGES_QUERY_KEY,
     meta: PERSISTED_QUERY,
     initialPageParam: null as unknown[] | null,
     getNextPageParam: getNextCursor,
@@ -79,6 +88,8 @@ export function useChargeHistory(): ChargeHistory {
   useEffect(() => {
     if (isOnline && balanceFen !== undefined) void refetch();
   }, [balanceFen, isOnline, refetch]);
+
+  useEffect(() => () => void removeOlderPages(queryClient), [queryClient]);
 
   return {
     ...resource,

@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
+import { DAY_MS } from '@/domain/time';
+import * as queryCache from '@/lib/stores/queryCache';
+
 import { fillField, launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
 import { buildLead } from '../support/clientBuilders';
@@ -8,6 +11,7 @@ import { createDevice } from '../support/device';
 import { seedAdvertiser } from '../support/promotionBackend';
 import { buildClick } from '../support/promotionBuilders';
 import { postWebhook, SANDBOX_URL } from '../support/sandbox';
+import { waitForStoredText } from '../support/storedText';
 import { waitUntil } from '../support/waitUntil';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(async () => ({ type: 'dismiss' })) }));
@@ -102,17 +106,49 @@ describe('top-up', () => {
   });
 });
 
-test('pages through charges that share one timestamp without a gap or a repeat', async () => {
-  const { agentId, seedPromotion } = await seedAdvertiser(backend);
-  const promotionId = await seedPromotion({ dailyBudgetFen: 10_000 });
-  const clicks = Array.from({ length: 35 }, () => ({ ...buildClick(promotionId), clickedAt: new Date() }));
-  await postWebhook('portalClickWebhook', { clicks });
-  await launchApp({ agentId, url: '/wallet' });
+describe('charge history', () => {
+  /** Opens both pages of 35 charges that share one timestamp. */
+  async function openAllCharges() {
+    const { agentId, seedPromotion } = await seedAdvertiser(backend);
+    const promotionId = await seedPromotion({ dailyBudgetFen: 10_000 });
+    const clicks = Array.from({ length: 35 }, () => ({ ...buildClick(promotionId), clickedAt: new Date() }));
+    await postWebhook('portalClickWebhook', { clicks });
+    await launchApp({ agentId, url: '/wallet' });
+    await pressControl('Show earlier charges');
+    await waitUntil(() => !screen.queryByText('Show earlier charges'));
+  }
 
-  await pressControl('Show earlier charges');
+  test('pages through charges without a gap or a repeat', async () => {
+    await openAllCharges();
 
-  await waitUntil(() => !screen.queryByText('Show earlier charges'));
-  expect(screen.getByText('35 clicks · ¥70.00')).toBeVisible();
+    expect(screen.getByText('35 clicks · ¥70.00')).toBeVisible();
+  });
+
+  test('keeps only the first page once the list has closed', async () => {
+    await openAllCharges();
+
+    await pressControl('Top-ups', 'tab');
+    await pressControl('Click charges', 'tab');
+
+    expect(await screen.findByText('Show earlier charges')).toBeVisible();
+  });
+});
+
+test("stores no further query for the month's spend on the next day", async () => {
+  const createQueryClient = jest.spyOn(queryCache, 'createQueryClient');
+  const { id: agentId } = await backend.seedAgent();
+  async function countStatsQueries() {
+    await launchApp({ agentId, url: '/wallet' });
+    await screen.findByText('No charges yet');
+    await waitForStoredText(agentId, 'dailyStats');
+    return createQueryClient.mock.results.at(-1).value.getQueriesData({ queryKey: ['dailyStats'] }).length;
+  }
+
+  const getNowMs = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => getNowMs() - DAY_MS);
+  const previousCount = await countStatsQueries().finally(() => clock.mockRestore());
+
+  expect(await countStatsQueries()).toBe(previousCount);
 });
 
 describe('push', () => {
