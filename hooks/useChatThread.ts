@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -52,27 +52,24 @@ export function useChatThread(chatId: string, chat: Chat | undefined): ThreadRes
 
 /** Moves the read marker while the agent has the chat's newest message on screen. */
 export function useMarkChatRead(chat: Chat | undefined, rows: ThreadRow[]): void {
-  const { queue } = useAccount();
+  const { writer } = useAccount();
   const isFocused = useIsFocused();
   const [isInBackground, setIsInBackground] = useState(AppState.currentState === 'background');
   const isVisible =
     isFocused && !isInBackground && rows.some(({ message }) => message.id === chat?.lastMessage?.messageId);
-  const unreadChatId = chat && isVisible && countUnreadMessages(chat) > 0 ? chat.id : null;
-  const inboundCount = chat?.inboundCount;
+  const unreadChat = chat && isVisible && countUnreadMessages(chat) > 0 ? chat : null;
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => setIsInBackground(state === 'background'));
     return () => subscription.remove();
   }, []);
 
-  useEffect(() => {
-    if (!unreadChatId) return;
-    // Without base values the last write wins, so reading a chat on two phones raises no conflict.
-    const edit = { operation: 'update', changes: { readCount: inboundCount }, baseValues: {}, call: null } as const;
-    const location = { collection: 'chats', recordId: unreadChatId, path: `chats/${unreadChatId}` } as const;
+  const markRead = useEffectEvent(() => {
     // On a full device the chat only stays unread.
-    queue.addMutation({ ...location, ...edit }).catch(() => undefined);
-  }, [queue, unreadChatId, inboundCount]);
+    if (unreadChat)
+      writer.updateRecord('chats', unreadChat, { readCount: unreadChat.inboundCount }).catch(() => undefined);
+  });
+  useEffect(() => markRead(), [unreadChat?.id, unreadChat?.inboundCount]);
 }
 
 /** Removes stored messages from the phone when their chat is deleted or is no longer recent. */

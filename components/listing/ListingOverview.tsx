@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPricePerM2, type Listing } from '@/domain/listings/listing';
-import { getPriceDifferencePercent } from '@/domain/listings/priceChange';
 import { getRegionName } from '@/domain/regions';
+import { getChangePercent } from '@/domain/statistics/arithmetic';
 import { useDistrictAverage } from '@/hooks/useMarketStats';
 import { formatListingName } from '@/lib/format/listing';
 import { formatListingField, formatListingOverview } from '@/lib/format/listingFields';
@@ -28,7 +28,7 @@ function DistrictComparison({ listing, pricePerM2 }: { listing: Listing; pricePe
   const average = useDistrictAverage(listing.district, listing.kind);
   if (!average || !listing.district) return null;
 
-  const percent = getPriceDifferencePercent(pricePerM2, average);
+  const percent = getChangePercent(pricePerM2, average) ?? 0;
   const direction = percent < 0 ? 'below' : 'above';
   const comparison = percent === 0 ? 'equal' : direction;
   const { icon, color } = COMPARISON_STYLES[comparison];

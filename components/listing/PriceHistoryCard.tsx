@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Listing } from '@/domain/listings/listing';
-import { getPriceDifferencePercent } from '@/domain/listings/priceChange';
+import { getChangePercent } from '@/domain/statistics/arithmetic';
 import { formatDate } from '@/lib/format/dates';
 import { formatNumber, formatPrice } from '@/lib/format/money';
 import { useLanguage } from '@/lib/i18n';
@@ -17,7 +17,7 @@ const COLLAPSED_ROW_COUNT = 4;
 
 export function PriceChangeBadge({ price, previousPrice }: { price: number; previousPrice: number }): ReactNode {
   const { t } = useTranslation();
-  const percent = formatNumber(Math.abs(getPriceDifferencePercent(price, previousPrice)));
+  const percent = formatNumber(Math.abs(getChangePercent(price, previousPrice) ?? 0));
   if (price === previousPrice) return null;
   return price < previousPrice ? (
     <Badge tone="success" icon="arrowDown" label={t('listings.price.down', { percent })} />

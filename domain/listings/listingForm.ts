@@ -1,14 +1,7 @@
 import * as z from '@/vendor/zod';
 
 import { contactPhoneSchema } from '../contacts/contracts';
-import {
-  formatPriceInput,
-  normalizeValueText,
-  parseArea,
-  parseNumber,
-  parsePrice,
-  type PriceUnit,
-} from '../parsing/numbers';
+import { formatPriceInput, parseArea, parseCount, parsePrice, type PriceUnit } from '../parsing/numbers';
 import { parseFloor } from '../parsing/property';
 import { pickFields } from '../sync/mutation';
 import { listInapplicableFields } from './applicableFields';
@@ -42,11 +35,6 @@ function getPriceUnit({ kind, salePriceUnit }: Pick<ListingFormValues, 'kind' | 
 
 export function isMaskedPhone(text: string): boolean {
   return /^[+\d]{0,3}\*{4}\d{4}$/.test(text);
-}
-
-/** Parses `3室`, `共18层` or `2009年`. */
-function parseCount(text: string): number | null {
-  return parseNumber(normalizeValueText(text).replace(/^共?(-?[\d.]+)(室|房|厅|卫|层|楼|f|年建?)?$/, '$1'));
 }
 
 function parseNumberField(values: ListingFormValues, field: NumberField): number | null {

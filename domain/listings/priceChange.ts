@@ -9,8 +9,3 @@ const priceSchema = z.number().check(z.positive('priceRequired'), z.lte(MAX_PRIC
 export function buildPriceChangeSchema(unit: PriceUnit): z.ZodMiniType<{ price: number }, { price: string }> {
   return z.object({ price: buildNumberField((text) => parsePrice(text, unit), priceSchema) });
 }
-
-/** Returns how far `price` is above `referencePrice`, in percent with one decimal. Below is negative. */
-export function getPriceDifferencePercent(price: number, referencePrice: number): number {
-  return Math.round((price / referencePrice - 1) * 1000) / 10;
-}

@@ -29,6 +29,11 @@ export function parseNumber(text: string): number | null {
   return isUnknownValue(text) ? null : readDecimal(normalizeValueText(text));
 }
 
+/** Parses `3`, `3室`, `共18层` or `2009年`. */
+export function parseCount(text: string): number | null {
+  return parseNumber(normalizeValueText(text).replace(/^共?(-?[\d.]+)([室房厅卫层楼间个f]|年建?)?$/, '$1'));
+}
+
 /** Parses `89.5`, `89.5㎡` or `89.5平米` into square metres. */
 export function parseArea(text: string): number | null {
   return isUnknownValue(text) ? null : readDecimal(normalizeValueText(text).replace(AREA_UNIT_PATTERN, ''));

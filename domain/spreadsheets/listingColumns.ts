@@ -1,5 +1,5 @@
 import type { Listing, ListingContent, ListingKind } from '../listings/listing';
-import { parseArea, parseNumber } from '../parsing/numbers';
+import { parseArea, parseCount } from '../parsing/numbers';
 import { getChineseOrientation, parseFloor, parseLayout, parseOrientations } from '../parsing/property';
 import { parseCity, parseDistrict } from '../parsing/regions';
 import { getCityOfDistrict, getRegionName } from '../regions';
@@ -18,10 +18,6 @@ import {
   type CellResult,
   type Column,
 } from './column';
-
-function parseCount(text: string): number | null {
-  return parseNumber(text.replace(/^共|[室房厅卫层间个]$/g, ''));
-}
 
 function readPrice(text: string, kind: ListingKind, context: CellContext<ListingContent>): CellResult<ListingContent> {
   const price = parseAmountCell(text, kind, context);
