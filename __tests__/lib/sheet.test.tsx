@@ -1,7 +1,9 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
+import { NavigationContext } from 'expo-router/react-navigation';
 import { BackHandler } from 'react-native';
 
+import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConfirm } from '@/components/ui/SheetProvider';
 
@@ -55,6 +57,20 @@ test("closes on Android's back button and consumes the event", async () => {
   const [, handleBackPress] = addListener.mock.lastCall;
 
   expect(handleBackPress()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['a sheet', (onClose) => <Sheet isOpen title="Options" onClose={onClose} />],
+  ['a full-screen modal', (onClose) => <FullScreenModal animationType="fade" onRequestClose={onClose} />],
+])('closes %s when its screen loses focus', (_name, buildOverlay) => {
+  const onClose = jest.fn();
+  const listeners = {};
+  const navigation = { addListener: (type, listener) => void (listeners[type] = listener) };
+  render(<NavigationContext value={navigation}>{buildOverlay(onClose)}</NavigationContext>, { wrapper: KitProviders });
+
+  act(() => listeners.blur());
+
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 

@@ -4,7 +4,7 @@ import { openSettings } from 'expo-linking';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/tokens';
@@ -16,6 +16,7 @@ import { translateError } from '@/lib/i18n/errorMessages';
 import { createStyles } from '@/lib/theme';
 
 import { Button, IconButton } from '../ui/Button';
+import { FullScreenModal } from '../ui/FullScreenModal';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Photo } from '../ui/Photo';
@@ -117,7 +118,7 @@ export function PhotoCamera(props: PhotoCameraProps): ReactNode {
   }
 
   return (
-    <Modal animationType="slide" statusBarTranslucent navigationBarTranslucent onRequestClose={closeUnlessCapturing}>
+    <FullScreenModal animationType="slide" onRequestClose={closeUnlessCapturing}>
       <Column
         fill
         justify="space-between"
@@ -141,7 +142,7 @@ export function PhotoCamera(props: PhotoCameraProps): ReactNode {
           </>
         )}
       </Column>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

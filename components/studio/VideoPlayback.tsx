@@ -8,6 +8,7 @@ import { radius } from '@/constants/tokens';
 import { useServices } from '@/lib/services/context';
 import { createStyles } from '@/lib/theme';
 
+import { useBlurListener } from '../ui/useBlurListener';
 import { MediaError, MediaSpinner } from './MediaScreen';
 
 /** Plays `uri` while it is mounted, with the platform's controls. It takes the free height of its parent. */
@@ -17,6 +18,7 @@ export function VideoPlayback({ uri }: { uri: string }): ReactNode {
   const source = useServices().deviceFiles.resolveUri(uri);
   const player = useVideoPlayer(source, (newPlayer) => newPlayer.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  useBlurListener(() => player.pause());
 
   async function reloadVideo(): Promise<void> {
     await player.replaceAsync(source);

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { createStyles } from '@/lib/theme';
 
 import { Badge } from './Badge';
 import { IconButton } from './Button';
+import { FullScreenModal } from './FullScreenModal';
 import { Row } from './Layout';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -57,10 +58,10 @@ function ImagePages({ uris, openIndex, onClose }: ImageViewerProps & { openIndex
 export function ImageViewer({ uris, openIndex, onClose }: ImageViewerProps): ReactNode {
   if (openIndex === null || uris[openIndex] === undefined) return null;
   return (
-    <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <FullScreenModal animationType="fade" onRequestClose={onClose}>
       <StatusBar style="light" />
       <ImagePages uris={uris} openIndex={openIndex} onClose={onClose} />
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -4,8 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +15,7 @@ import { createStyles } from '@/lib/theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useBlurListener } from './useBlurListener';
 
 const MAX_HEIGHT_FRACTION = 0.88;
 
@@ -49,7 +49,6 @@ function SheetModal({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const requestClose = useEffectEvent(() => {
@@ -72,7 +71,7 @@ function SheetModal({
   }, [isOpen]);
 
   // A sheet is drawn above every screen, so it would cover the one that a deep link opens.
-  useEffect(() => (isOpen ? navigation?.addListener('blur', requestClose) : undefined), [isOpen, navigation]);
+  useBlurListener(onClose, isOpen);
 
   /** Reports only a dismissal by gesture. After any other, the owner already knows. */
   function handleDismiss(): void {
