@@ -9,16 +9,21 @@ export function useCaptureAccess({ needsMicrophone }: { needsMicrophone: boolean
   const [camera, requestCamera, refreshCamera] = useCameraPermissions();
   const [microphone, requestMicrophone, refreshMicrophone] = useMicrophonePermissions();
 
-  const requestAccess = useEffectEvent(async () => {
-    if ((await requestCamera()).granted && needsMicrophone) await requestMicrophone();
-  });
+  const shouldRequestMicrophone = needsMicrophone && camera?.granted;
+  const requestCameraAccess = useEffectEvent(() => requestCamera());
+  const requestMicrophoneAccess = useEffectEvent(() => requestMicrophone());
   const refreshAccess = useEffectEvent(() => Promise.all([refreshCamera(), refreshMicrophone()]));
 
   useEffect(() => {
-    void requestAccess();
+    void requestCameraAccess();
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && refreshAccess());
     return () => subscription.remove();
   }, []);
+
+  // The camera can also be granted in the system settings, from which Android returns without restarting the app.
+  useEffect(() => {
+    if (shouldRequestMicrophone) void requestMicrophoneAccess();
+  }, [shouldRequestMicrophone]);
 
   const permissions = needsMicrophone ? [camera, microphone] : [camera];
   if (permissions.every((permission) => permission?.granted)) return 'granted';
