@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker } from 'react-native-maps';
+import MapView, { Marker, type LatLng } from 'react-native-maps';
 
 import type { PinMapProps } from '@/lib/services/types';
 import { useTheme } from '@/lib/theme';
@@ -18,6 +18,10 @@ export default function NativePinMap({ pin, onPinChange }: PinMapProps): ReactNo
     mapRef.current?.animateCamera({ center: { latitude, longitude } });
   }, [latitude, longitude]);
 
+  function movePin({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void {
+    onPinChange?.(nativeEvent.coordinate);
+  }
+
   return (
     <MapView
       ref={mapRef}
@@ -29,14 +33,11 @@ export default function NativePinMap({ pin, onPinChange }: PinMapProps): ReactNo
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onPress={({ nativeEvent }) => onPinChange?.(nativeEvent.coordinate)}
+      onPress={movePin}
+      // Google Maps reports a tap on a labelled place, such as a community, only through this event.
+      onPoiClick={movePin}
     >
-      <Marker
-        coordinate={pin}
-        pinColor={colors.brandFill}
-        draggable={isInteractive}
-        onDragEnd={({ nativeEvent }) => onPinChange?.(nativeEvent.coordinate)}
-      />
+      <Marker coordinate={pin} pinColor={colors.brandFill} draggable={isInteractive} onDragEnd={movePin} />
     </MapView>
   );
 }

@@ -77,7 +77,7 @@ export function ZoomableImage({ uri, width, height, isZoomed, onZoomChange }: Zo
           <Image
             source={deviceFiles.resolveUri(uri)}
             contentFit="contain"
-            style={StyleSheet.absoluteFill}
+            style={styles.image}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           />
         </Animated.View>
@@ -85,3 +85,16 @@ export function ZoomableImage({ uri, width, height, isZoomed, onZoomChange }: Zo
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  // expo-image decodes at the size of its view, so a view of twice the size keeps the detail that a zoom shows.
+  // With `allowDownscaling` off instead, a large image from a chat could exceed Android's bitmap limit.
+  image: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
+});
