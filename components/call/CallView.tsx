@@ -11,10 +11,9 @@ import { formatDayAndTime, formatTimer } from '@/lib/format/dates';
 import { formatListingName } from '@/lib/format/listing';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
-import { goBack } from '@/lib/navigation';
 import { createStyles } from '@/lib/theme';
 
-import { IconButton } from '../ui/Button';
+import { BackButton } from '../ui/BackButton';
 import { Gradient } from '../ui/Card';
 import { ConnectionBanner } from '../ui/ConnectionBanner';
 import { Icon } from '../ui/Icon';
@@ -62,7 +61,7 @@ export function CallView({ call }: { call: Call }): ReactNode {
       <Gradient style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xl }]}>
         <ConnectionBanner />
         <View style={styles.topBar}>
-          <IconButton icon="chevronLeft" variant="glass" label={t('common.back')} onPress={goBack} />
+          <BackButton variant="glass" />
         </View>
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
           <Column gap="lg" align="center">

@@ -1,4 +1,3 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { canAddQuickReply } from '@/domain/chats/forms';
 import { useQuickReplies } from '@/hooks/useChats';
 import { useSaveProfile } from '@/hooks/useProfile';
 
+import { copyText } from '../ui/copyText';
 import { ActionSheet } from '../ui/OptionSheet';
 import { showToast } from '../ui/Toast';
 
@@ -15,11 +15,6 @@ export function MessageMenu({ text, onClose }: { text: string | null; onClose: (
   const quickReplies = useQuickReplies();
   const saveProfile = useSaveProfile();
   const selectedText = text ?? '';
-
-  function copyText(): void {
-    Clipboard.setString(selectedText);
-    showToast(t('common.copied'));
-  }
 
   async function addQuickReply(): Promise<void> {
     await saveProfile({ quickReplies: [...quickReplies, selectedText] });
@@ -32,7 +27,7 @@ export function MessageMenu({ text, onClose }: { text: string | null; onClose: (
       onClose={onClose}
       title={t('chats.message')}
       actions={[
-        { label: t('common.copy'), icon: 'copy', onPress: copyText },
+        { label: t('common.copy'), icon: 'copy', onPress: () => copyText(selectedText) },
         canAddQuickReply(quickReplies, selectedText) && {
           label: t('chats.quickReplies.saveMessage'),
           icon: 'zap',

@@ -14,10 +14,10 @@ import { useIsOnline } from '@/hooks/useConnection';
 import { formatBudget } from '@/lib/format/money';
 import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
-import { goBack } from '@/lib/navigation';
 import { createStyles } from '@/lib/theme';
 
 import { Avatar } from '../ui/Avatar';
+import { BackButton } from '../ui/BackButton';
 import { IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -67,7 +67,7 @@ export function ThreadHeader({ name, chat, client }: ThreadContact): ReactNode {
 
   return (
     <Row gap="xs" style={[styles.header, { paddingTop: insets.top }]}>
-      <IconButton icon="chevronLeft" variant="plain" label={t('common.back')} onPress={goBack} />
+      <BackButton />
       {client ? (
         <Touchable
           label={t('chats.openClient', { name })}

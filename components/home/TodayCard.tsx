@@ -6,6 +6,7 @@ import { shadows, spacing } from '@/constants/tokens';
 import { useTodayFigures } from '@/hooks/useHome';
 import { formatFen, formatFenShort } from '@/lib/format/money';
 
+import { openTopUp } from '../promotion/routes';
 import { TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -56,7 +57,7 @@ export function TodayCard(): ReactNode {
             <Text variant="bodyStrong">{balance}</Text>
           </Row>
         </Touchable>
-        <TextButton label={t('home.topUp')} onPress={() => router.push('/wallet/top-up')} />
+        <TextButton label={t('home.topUp')} onPress={openTopUp} />
       </Row>
     </Card>
   );

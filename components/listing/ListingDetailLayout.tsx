@@ -9,9 +9,9 @@ import { isListingClosed, type Listing } from '@/domain/listings/listing';
 import { useIsOwner } from '@/hooks/useScope';
 import { formatListingName } from '@/lib/format/listing';
 import { useLanguage } from '@/lib/i18n';
-import { goBack } from '@/lib/navigation';
 import { createStyles } from '@/lib/theme';
 
+import { BackButton } from '../ui/BackButton';
 import { IconButton } from '../ui/Button';
 import { ConnectionBanner } from '../ui/ConnectionBanner';
 import { Column, Row } from '../ui/Layout';
@@ -40,7 +40,7 @@ export function ListingDetailLayout({ listing, onRefresh, children }: ListingDet
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOwner = useIsOwner(listing);
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, insets.top);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isEditable = isOwner && !isListingClosed(listing);
@@ -49,7 +49,7 @@ export function ListingDetailLayout({ listing, onRefresh, children }: ListingDet
   return (
     <Page hasDarkTop={!isCollapsed}>
       <Row gap="sm" style={[styles.topBar, isCollapsed && styles.opaqueBar, { paddingTop: insets.top + spacing.xs }]}>
-        <IconButton icon="chevronLeft" variant={variant} label={t('common.back')} onPress={goBack} />
+        <BackButton variant={variant} />
         <Column fill>
           {isCollapsed && (
             <Text variant="section" numberOfLines={1}>

@@ -7,6 +7,7 @@ import { Carousel } from 'react-native-reanimated-carousel';
 
 import { radius, spacing } from '@/constants/tokens';
 import type { Listing } from '@/domain/listings/listing';
+import { openVideoPlayer } from '@/lib/studio/routes';
 import { useTheme } from '@/lib/theme';
 
 import { Badge } from '../ui/Badge';
@@ -71,11 +72,7 @@ export function ListingGallery({ listing, height }: { listing: Listing; height: 
             />
           )}
           {videoUrl !== null && (
-            <MediaLink
-              icon="play"
-              label={t('property.fields.videoUrl')}
-              onPress={() => router.push(`/studio/video-player?listingId=${id}`)}
-            />
+            <MediaLink icon="play" label={t('property.fields.videoUrl')} onPress={() => openVideoPlayer(id)} />
           )}
           {floorPlanUrl !== null && (
             <MediaLink

@@ -1,4 +1,3 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +7,9 @@ import { joinFacts } from '@/lib/format/text';
 import { useLanguage } from '@/lib/i18n';
 
 import { Card } from '../ui/Card';
+import { copyText } from '../ui/copyText';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
-import { showToast } from '../ui/Toast';
 import { ListingMap } from './ListingMap';
 
 const ADDRESS_FIELDS = ['city', 'district', 'address'] as const;
@@ -22,8 +21,7 @@ export function ListingLocationCard({ listing }: { listing: Listing }): ReactNod
   const addressParts = ADDRESS_FIELDS.map((field) => formatListingField(listing, field, language));
 
   function copyAddress(): void {
-    Clipboard.setString([...addressParts, listing.community].filter(Boolean).join(' '));
-    showToast(t('common.copied'));
+    copyText([...addressParts, listing.community].filter(Boolean).join(' '));
   }
 
   return (

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isListingClosed, type Listing } from '@/domain/listings/listing';
 import { useIsOnline } from '@/hooks/useConnection';
 
+import { openPromotionSetup } from '../promotion/routes';
 import { ActionSheet } from '../ui/OptionSheet';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { PriceChangeForm } from './PriceChangeForm';
@@ -29,7 +29,7 @@ export function ListingMenu({ listing, ...sheet }: Omit<SheetProps, 'title'> & {
             icon: 'megaphone',
             label: t('listings.actions.promote'),
             disabled: !isOnline,
-            onPress: () => router.push(`/promotions/setup?listingId=${listing.id}`),
+            onPress: () => openPromotionSetup(listing.id),
           },
           isPublished && {
             icon: 'pause',

@@ -3,12 +3,13 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ListingVideo } from '@/domain/studio/video';
 import { useAddImage } from '@/hooks/useUploads';
 import { pickImages } from '@/lib/media/pickImages';
 import { PHOTO_MAX_EDGE } from '@/lib/media/prepareImage';
 
 import { ListingTourField } from '../studio/ListingTourField';
-import { ListingVideoField, type ListingVideo } from '../studio/ListingVideoField';
+import { ListingVideoField } from '../studio/ListingVideoField';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { ImageViewer } from '../ui/ImageViewer';

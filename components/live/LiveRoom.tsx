@@ -1,12 +1,13 @@
+import { openSettings } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { LiveSession } from '@/domain/studio/liveSession';
 import { useLiveCamera } from '@/hooks/useBroadcast';
 import { useCaptureAccess } from '@/hooks/useCaptureAccess';
 
-import { MediaBackButton, MediaError, MediaLoadingScreen, MediaScreen } from '../studio/MediaScreen';
+import { MediaError, MediaLoadingScreen, MediaScreen } from '../studio/MediaScreen';
+import { BackButton } from '../ui/BackButton';
 import { Screen, ScrollBody } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
 import { BroadcastScreen } from './BroadcastScreen';
@@ -17,7 +18,7 @@ function CameraGate({ session, onRetry }: { session: LiveSession; onRetry: () =>
   if (camera === 'opening') return <MediaLoadingScreen />;
   if (camera !== 'failed') return <BroadcastScreen session={session} camera={camera} />;
   return (
-    <MediaScreen topBar={<MediaBackButton />}>
+    <MediaScreen topBar={<BackButton variant="scrim" />}>
       <MediaError message={t('studio.cameraFailedMessage')} onRetry={onRetry} />
     </MediaScreen>
   );
@@ -41,7 +42,7 @@ export function LiveRoom({ session }: { session: LiveSession }): ReactNode {
           tone="warning"
           title={t('studio.accessDenied')}
           message={t('live.accessDeniedMessage')}
-          action={{ icon: 'settings', label: t('common.openSettings'), onPress: () => Linking.openSettings() }}
+          action={{ icon: 'settings', label: t('common.openSettings'), onPress: openSettings }}
         />
       </ScrollBody>
     </Screen>

@@ -5,6 +5,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useScope, useSetScope, useStoreMembers } from '@/hooks/useScope';
 
 import { FilterMenu } from '../ui/FilterMenu';
+import { Row } from '../ui/Layout';
 
 export function useHasScopeFilter(): boolean {
   return useStoreMembers().length > 1;
@@ -33,5 +34,16 @@ export function ScopeFilter(): ReactNode {
         setScope(value === 'own' || value === 'store' ? { kind: value } : { kind: 'agent', agentId: value })
       }
     />
+  );
+}
+
+/** Returns the filter as a row of a `Screen`'s toolbar, or false, so that other agents get no empty toolbar. */
+export function useScopeFilterRow(): ReactNode {
+  return (
+    useHasScopeFilter() && (
+      <Row>
+        <ScopeFilter />
+      </Row>
+    )
   );
 }

@@ -13,8 +13,6 @@ import { MediaRow } from './MediaRow';
 import { VideoPlayback } from './VideoPlayback';
 import { VideoSourceSheet } from './VideoSourceSheet';
 
-export type { ListingVideo };
-
 interface ListingVideoFieldProps {
   video: ListingVideo;
   onChange: (video: ListingVideo) => void;

@@ -5,10 +5,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/tokens';
-import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/lib/theme';
 
-import { Button, IconButton } from '../ui/Button';
+import { BackButton } from '../ui/BackButton';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Page } from '../ui/Screen';
@@ -50,16 +50,11 @@ export function MediaScreen({ topBar, bottomBar, children }: MediaScreenProps): 
   );
 }
 
-export function MediaBackButton(): ReactNode {
-  const { t } = useTranslation();
-  return <IconButton icon="chevronLeft" variant="scrim" label={t('common.back')} onPress={goBack} />;
-}
-
 /** The back button and a title that takes the free width of the top bar. */
 export function MediaTitle({ title }: { title: string }): ReactNode {
   return (
     <>
-      <MediaBackButton />
+      <BackButton variant="scrim" />
       <Column fill>
         <Text variant="section" color="onFill" role="heading" numberOfLines={1}>
           {title}
@@ -81,7 +76,7 @@ export function MediaSpinner(): ReactNode {
 
 export function MediaLoadingScreen(): ReactNode {
   return (
-    <MediaScreen topBar={<MediaBackButton />}>
+    <MediaScreen topBar={<BackButton variant="scrim" />}>
       <MediaSpinner />
     </MediaScreen>
   );

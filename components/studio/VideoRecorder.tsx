@@ -1,8 +1,9 @@
 import { CameraView, type CameraRecordingOptions } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
+import { openSettings } from 'expo-linking';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radius, sizes } from '@/constants/tokens';
 import { MAX_VIDEO_BYTES, MAX_VIDEO_DURATION_SEC, VIDEO_LIMITS } from '@/domain/studio/video';
@@ -14,6 +15,7 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import type { VideoFile } from '@/lib/studio/videoClip';
 import { createStyles } from '@/lib/theme';
 
+import { BackButton } from '../ui/BackButton';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Layout';
@@ -22,7 +24,7 @@ import { StateMessage } from '../ui/StateMessage';
 import { Touchable } from '../ui/Touchable';
 import { useAction, type Action } from '../ui/useAction';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
-import { MediaBackButton, MediaLoadingScreen, MediaScreen, MediaSpinner } from './MediaScreen';
+import { MediaLoadingScreen, MediaScreen, MediaSpinner } from './MediaScreen';
 
 /** A recording of the maximum duration stays under the size limit at this rate. iOS applies it only with a codec. */
 const BITS_PER_SECOND = 6_000_000;
@@ -69,7 +71,7 @@ function Viewfinder({
 
   const topBar = (
     <>
-      <MediaBackButton />
+      <BackButton variant="scrim" />
       <Row fill justify="center">
         {isRecording ? (
           <RecordingTimer startedAt={startedAt} />
@@ -117,6 +119,7 @@ function Viewfinder({
         videoBitrate={BITS_PER_SECOND}
         facing={isFrontCamera ? 'front' : 'back'}
         enableTorch={isTorchOn && !isFrontCamera}
+        responsiveOrientationWhenOrientationLocked
         onCameraReady={() => setIsReady(true)}
         onMountError={onFailure}
         style={styles.camera}
@@ -136,7 +139,7 @@ export function VideoRecorder(props: VideoRecorderProps): ReactNode {
   if (access === 'granted' && !hasFailed) return <Viewfinder {...props} onFailure={() => setHasFailed(true)} />;
 
   const retryAction = { label: t('common.retry'), onPress: () => setHasFailed(false) };
-  const settingsAction = { label: t('common.openSettings'), onPress: () => Linking.openSettings() };
+  const settingsAction = { label: t('common.openSettings'), onPress: openSettings };
   return (
     <Screen title={t('studio.video.title')}>
       <ScrollBody>

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/tokens';
-import { goBack } from '@/lib/navigation';
 import { createStyles } from '@/lib/theme';
 
-import { IconButton } from './Button';
+import { BackButton } from './BackButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -20,7 +18,6 @@ export interface HeaderProps {
 }
 
 export function Header({ title, isTab, actions, toolbar }: HeaderProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -29,7 +26,7 @@ export function Header({ title, isTab, actions, toolbar }: HeaderProps): ReactNo
       <Row gap="sm" justify="space-between" style={isTab ? styles.tabBar : styles.stackBar}>
         {!isTab && (
           <Row style={styles.side}>
-            <IconButton icon="chevronLeft" variant="plain" label={t('common.back')} onPress={goBack} />
+            <BackButton />
           </Row>
         )}
         <Text variant={isTab ? 'title' : 'section'} role="heading" numberOfLines={1}>

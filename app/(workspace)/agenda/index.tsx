@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaList } from '@/components/agenda/AgendaList';
-import { ScopeFilter, useHasScopeFilter } from '@/components/store/ScopeFilter';
+import { useScopeFilterRow } from '@/components/store/ScopeFilter';
 import { IconButton } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 
 export default function AgendaScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasScopeFilter = useHasScopeFilter();
+  const scopeFilterRow = useScopeFilterRow();
 
   return (
     <Screen
@@ -23,13 +22,7 @@ export default function AgendaScreen(): ReactNode {
           onPress={() => router.push('/agenda/viewing')}
         />
       }
-      toolbar={
-        hasScopeFilter && (
-          <Row>
-            <ScopeFilter />
-          </Row>
-        )
-      }
+      toolbar={scopeFilterRow}
     >
       <AgendaList />
     </Screen>

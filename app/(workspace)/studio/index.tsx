@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScopeFilter, useHasScopeFilter } from '@/components/store/ScopeFilter';
+import { useScopeFilterRow } from '@/components/store/ScopeFilter';
 import { CreateMediaCards } from '@/components/studio/CreateMediaCards';
 import { StudioOverview } from '@/components/studio/StudioOverview';
-import { Row } from '@/components/ui/Layout';
 import { ResourceFallback } from '@/components/ui/ResourceView';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
@@ -14,7 +13,7 @@ import { useListingsWithVideo } from '@/hooks/useVideos';
 
 export default function StudioScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasScopeFilter = useHasScopeFilter();
+  const scopeFilterRow = useScopeFilterRow();
   const sessions = useLiveSessions();
   const tours = useTours();
   const listings = useListingsWithVideo();
@@ -23,16 +22,7 @@ export default function StudioScreen(): ReactNode {
   const isEmpty = !pendingResource && resources.every(({ data }) => data.length === 0);
 
   return (
-    <Screen
-      title={t('studio.title')}
-      toolbar={
-        hasScopeFilter && (
-          <Row>
-            <ScopeFilter />
-          </Row>
-        )
-      }
-    >
+    <Screen title={t('studio.title')} toolbar={scopeFilterRow}>
       <ScrollBody onRefresh={() => resources.forEach(({ refresh }) => refresh())}>
         <CreateMediaCards />
         <StudioOverview sessions={sessions.data} tours={tours.data} listingsWithVideo={listings.data} />

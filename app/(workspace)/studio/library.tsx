@@ -3,11 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LiveSessionRow } from '@/components/live/LiveSessionRow';
-import { ScopeFilter, useHasScopeFilter } from '@/components/store/ScopeFilter';
+import { useScopeFilterRow } from '@/components/store/ScopeFilter';
 import { VideoRow } from '@/components/studio/VideoRow';
 import { TourRow } from '@/components/tour/TourRow';
 import { RowGroup } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
 import { ResourceList } from '@/components/ui/ResourceList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -37,7 +36,7 @@ function renderItem({ item }: { item: LibraryItem }): ReactElement {
 
 export default function MediaLibraryScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasScopeFilter = useHasScopeFilter();
+  const scopeFilterRow = useScopeFilterRow();
   const parameters = useLocalSearchParams<{ tab?: string }>();
   const tab = LIBRARY_TABS.find((name) => name === parameters.tab) ?? 'tours';
   const resources: Record<LibraryTab, Resource<LibraryItem[]>> = {
@@ -53,11 +52,7 @@ export default function MediaLibraryScreen(): ReactNode {
       toolbar={
         <>
           <SegmentedControl options={tabOptions} value={tab} onChange={(value) => router.setParams({ tab: value })} />
-          {hasScopeFilter && (
-            <Row>
-              <ScopeFilter />
-            </Row>
-          )}
+          {scopeFilterRow}
         </>
       }
     >
