@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius } from '@/constants/tokens';
@@ -16,19 +16,21 @@ interface PhotoProps {
   children?: ReactNode;
 }
 
-/** A cropped picture over a placeholder, which shows while it loads and when it is missing. */
+/** A cropped picture on a plain background. An icon stands in for a picture that is missing or fails to load. */
 export function Photo({ uri, style, children }: PhotoProps): ReactNode {
   const styles = useStyles();
   const { deviceFiles } = useServices();
+  const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <View style={[styles.frame, style]}>
-      <Icon name="image" color="tertiary" />
+      {(uri === null || uri === failedUri) && <Icon name="image" color="tertiary" />}
       {uri !== null && (
         <Image
           source={deviceFiles.resolveUri(uri)}
           recyclingKey={uri}
           contentFit="cover"
           transition={120}
+          onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -2,7 +2,8 @@
 import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/domain/language';
 
@@ -25,7 +26,11 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
 });
 
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
 export function useLanguage(): Language {
-  // Reading it through `t` gives memoised components a dependency that changes with the language.
-  return useTranslation().t('common.languageCode') === 'zh' ? 'zh' : 'en';
+  return useSyncExternalStore(subscribeToLanguage, () => (i18n.language === 'zh' ? 'zh' : 'en'));
 }

@@ -1,5 +1,4 @@
 export const common = {
-  languageCode: 'en',
   appName: 'Menpai',
   languages: {
     zh: '简体中文',

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { common as english } from '../en/common';
 
 export const common: Translation<typeof english> = {
-  languageCode: 'zh',
   appName: '门牌',
   languages: {
     zh: '简体中文',
