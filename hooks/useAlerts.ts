@@ -1,6 +1,6 @@
 import type { Listing } from '@/domain/listings/listing';
 import { compareAlerts, type Alert } from '@/domain/statistics/alert';
-import { isConditionResolved } from '@/domain/statistics/monitoring';
+import { isConditionResolved, SPENDING_STATUSES } from '@/domain/statistics/monitoring';
 
 import { useAccount } from './useAccount';
 import { useRecords, type Resource } from './useRecords';
@@ -8,6 +8,7 @@ import { useRecords, type Resource } from './useRecords';
 export interface OpenAlert extends Alert {
   /** Undefined for an alert about a district. */
   listing: Listing | undefined;
+  isPromoted: boolean;
 }
 
 /** Returns the alerts that the agent has neither dismissed nor acted on, most urgent first. */
@@ -19,7 +20,11 @@ export function useOpenAlerts(): Resource<OpenAlert[]> {
   const openAlerts = alerts.data.flatMap((alert) => {
     const { condition, isDismissed } = alert;
     const listing = 'listingId' in condition ? listingsById.get(condition.listingId) : undefined;
-    return isDismissed || isConditionResolved(condition, listing, promotions) ? [] : { ...alert, listing };
+    if (isDismissed || isConditionResolved(condition, listing, promotions)) return [];
+    const isPromoted = promotions.some(
+      ({ listingId, status }) => listingId === listing?.id && SPENDING_STATUSES.includes(status),
+    );
+    return { ...alert, listing, isPromoted };
   });
   return { ...alerts, data: openAlerts.sort(compareAlerts) };
 }

@@ -6,6 +6,7 @@ import { DAY_MS } from '@/domain/time';
 import { launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
 import { buildListing } from '../support/builders';
+import { buildPromotion } from '../support/promotionBuilders';
 import { buildAlert, seedCounters, seedMarket } from '../support/statisticsBuilders';
 import { seedActivity } from '../support/storeBuilders';
 import { waitForStoredText } from '../support/storedText';
@@ -238,6 +239,15 @@ describe('alerts', () => {
     await backend.seedRecord('listings', { ...listing, price: 6_500_000 });
 
     expect(await screen.findByText('Nothing needs your attention')).toBeVisible();
+  });
+
+  test('offers to review the promotion of a promoted listing without views', async () => {
+    const { agentId, listing } = await openAlert((listingId) => ({ type: 'noViews', listingId }));
+    await screen.findByRole('button', { name: 'Promote listing' });
+
+    await backend.seedRecord('promotions', buildPromotion({ agentId, listingId: listing.id }));
+
+    expect(await screen.findByRole('button', { name: 'Review promotion' })).toBeVisible();
   });
 
   test('restores a dismissed alert with Undo', async () => {

@@ -31,7 +31,7 @@ interface AlertContent {
   href: Href;
 }
 
-export function useAlertContent({ condition, listing }: OpenAlert): AlertContent {
+export function useAlertContent({ condition, listing, isPromoted }: OpenAlert): AlertContent {
   const { t } = useTranslation();
   const language = useLanguage();
 
@@ -61,7 +61,13 @@ export function useAlertContent({ condition, listing }: OpenAlert): AlertContent
         spend: formatFenShort(condition.spendFen),
       });
     case 'noViews':
-      return buildContent('noViews', `/promotions/setup?listingId=${condition.listingId}`);
+      return {
+        ...buildContent('noViews', `/promotions/setup?listingId=${condition.listingId}`),
+        ...(isPromoted && {
+          advice: t('statistics.alerts.noViews.promotedAdvice'),
+          actionLabel: t('statistics.alerts.spendWithoutLeads.action'),
+        }),
+      };
     case 'overpriced':
       return buildContent('overpriced', `/listings/${condition.listingId}`, {
         percent: listing && formatPercent(getPremiumPercent(listing, condition.districtAverage)),

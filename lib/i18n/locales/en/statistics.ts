@@ -103,6 +103,7 @@ export const statistics = {
       title: 'No views for {{listing}}',
       summary: 'Nobody has opened it in {{dayCount}} days',
       advice: 'Promote it to move it up the results, or give it a better cover and title.',
+      promotedAdvice: 'It is promoted. A higher bid moves it up the results, and a better cover and title help too.',
       action: 'Promote listing',
     },
     overpriced: {

@@ -103,6 +103,7 @@ export const statistics: Translation<typeof english> = {
       title: '{{listing}}无人浏览',
       summary: '已连续{{dayCount}}天没有浏览',
       advice: '建议通过推广提升排名，或更换封面、优化标题。',
+      promotedAdvice: '这套房源正在推广。建议提高出价，或更换封面、优化标题。',
       action: '去推广',
     },
     overpriced: {
