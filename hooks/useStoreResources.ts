@@ -29,6 +29,8 @@ export function useStoreTotals(period: TotalsPeriod): Resource<Record<string, To
     useQuery({
       queryKey: ['storeTotals', role, agentIds, period],
       meta,
+      // No listener reports a change of the totals, so every return to the foreground requests them.
+      staleTime: 0,
       // Until a manager's members arrive, their own totals would pass for the store's.
       enabled: role !== 'manager' || hasMembers,
       async queryFn() {

@@ -1,5 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { leaveStore, transferManagerRole } from '@/functions/src/stores/changeMembership';
 import * as queryCache from '@/lib/stores/queryCache';
@@ -13,6 +15,7 @@ import { seedActivity, seedStore } from '../support/storeBuilders';
 import { waitForStoredText } from '../support/storedText';
 
 const READ_ONLY_NOTICE = 'This belongs to Wang Lei. You can only view it.';
+const LEAD_OFFERS_NOTE = 'A lead offered to several members counts once for each of them.';
 
 beforeEach(() => void jest.spyOn(queryCache, 'createQueryClient'));
 
@@ -118,6 +121,25 @@ describe('the manager', () => {
     expect(Clipboard.setString).toHaveBeenCalledWith(invitationCode);
   });
 
+  test.each([
+    ['on pull-to-refresh', () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh()],
+    ['on a return to the foreground', () => [false, true].forEach((isFocused) => focusManager.setFocused(isFocused))],
+  ])("sees a member's new deal in the totals %s", async (_title, refreshTotals) => {
+    const { member } = await openInStore('/store');
+    await within(await screen.findByTestId('store-totals')).findByText('¥60,000');
+    await seedActivity(backend, member.id);
+
+    await act(async () => void refreshTotals());
+
+    expect(await within(screen.getByTestId('store-totals')).findByText('¥120,000')).toBeVisible();
+  });
+
+  test("is told that the store's totals count a lead once per member", async () => {
+    await openInStore('/store');
+
+    expect(await screen.findByText(LEAD_OFFERS_NOTE)).toBeVisible();
+  });
+
   test("removes a member, whose figures leave the store's totals", async () => {
     await openInStore('/store');
 
@@ -173,6 +195,14 @@ describe('the store filter', () => {
     await performAction(device);
 
     expect(await screen.findByText('Publish your first listing')).toBeVisible();
+  });
+
+  test("on statistics, the whole store's figures say that a lead counts once per member", async () => {
+    await openInStore('/statistics?tab=results');
+
+    await selectScope('Whole store');
+
+    expect(await screen.findByText(LEAD_OFFERS_NOTE)).toBeVisible();
   });
 
   test("stores no colleague's figures on the device", async () => {

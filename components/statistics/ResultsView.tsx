@@ -10,6 +10,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { useScope } from '@/hooks/useScope';
 
 import { ScopeFilter } from '../store/ScopeFilter';
+import { LeadOffersNote } from '../store/LeadOffersNote';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { ResourceFallback } from '../ui/ResourceView';
 import { ScrollBody } from '../ui/Screen';
@@ -67,6 +68,7 @@ export function ResultsView(): ReactNode {
           <CounterTiles results={results} counterName={counterName} onSelect={setCounterName} />
           <CounterChartCard results={results} counterName={counterName} />
           <EfficiencyCard totals={results.totals} startMs={startMs} />
+          {scope.kind === 'store' && <LeadOffersNote />}
           <FunnelCard steps={funnel} />
           <BestListings ranking={rankListings(dailyStats.data, lastDay, dayCount)} />
         </>

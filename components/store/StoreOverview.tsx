@@ -14,6 +14,7 @@ import { Screen, ScrollBody } from '../ui/Screen';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { CardsSkeleton } from '../ui/Skeleton';
 import { InviteButton } from './InviteButton';
+import { LeadOffersNote } from './LeadOffersNote';
 import { LeaveStoreRow } from './LeaveStoreRow';
 import { MemberList } from './MemberList';
 import { StoreTotalsCard } from './StoreTotalsCard';
@@ -43,6 +44,7 @@ export function StoreOverview(): ReactNode {
     >
       <ScrollBody onRefresh={totals.refresh}>
         <StoreTotalsCard totals={totals.data && sumTotals(Object.values(totals.data))} />
+        {isManager && <LeadOffersNote />}
         {!totals.data && (
           <ResourceFallback resource={totals} skeleton={<CardsSkeleton heights={isManager ? [140, 140] : [56]} />} />
         )}

@@ -13,14 +13,15 @@ export const store = {
   totals: {
     listings: 'New listings',
     clients: 'New clients',
-    leads: 'Leads',
+    leads: 'Lead offers',
     unansweredLeads: 'Unanswered',
     viewings: 'Viewings',
     deals: 'Deals',
     commission: 'Commission',
   },
+  leadOffersNote: 'A lead offered to several members counts once for each of them.',
   totalsNote:
-    'Unanswered leads are still waiting, or expired unclaimed. Viewings, deals and commission count once they are done.',
+    'Unanswered offers are still waiting, or expired unclaimed. Viewings, deals and commission count once they are done.',
   managerAccess:
     'Your manager can view your listings, leads, clients, promotions, deals and statistics, but can’t change them. Your chats and wallet stay private.',
   links: {

@@ -15,13 +15,14 @@ export const store: Translation<typeof english> = {
   totals: {
     listings: '新增房源',
     clients: '新增客源',
-    leads: '线索',
-    unansweredLeads: '未响应线索',
+    leads: '线索推送',
+    unansweredLeads: '未响应推送',
     viewings: '带看',
     deals: '成交',
     commission: '佣金',
   },
-  totalsNote: '未响应线索包括待认领和超时未认领的线索。带看、成交和佣金在完成后计入。',
+  leadOffersNote: '同一条线索推送给多名成员时，每人各计一次。',
+  totalsNote: '未响应推送包括待认领和超时未认领的线索。带看、成交和佣金在完成后计入。',
   managerAccess: '店长可以查看你的房源、线索、客源、推广、交易和数据，但不能修改。聊天和钱包仅你自己可见。',
   links: {
     results: '查看效果数据',
