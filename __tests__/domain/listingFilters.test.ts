@@ -62,5 +62,12 @@ test.each([
   [{ status: 'paused', publishedAt: 1, portalSync: { failure: null } }, 'unlisted'],
   [{ status: 'paused', publishedAt: 1, portalSync: { failure: 'unreachable' } }, 'unreachable'],
 ])('gives %j the portal state %s', (overrides, state) => {
-  expect(getPortalState(buildListing(overrides), false)).toBe(state);
+  expect(getPortalState(buildListing(overrides), null)).toBe(state);
+});
+
+test.each([
+  ['queued', 'pending'],
+  ['failed', 'unsynced'],
+])('gives a listed listing with a %s draft the portal state %s', (draftStatus, state) => {
+  expect(getPortalState(buildListing({ portalSync: { failure: null } }), draftStatus)).toBe(state);
 });

@@ -17,6 +17,7 @@ import { IconTile, ListRow } from '../ui/ListRow';
 const TILES: Record<PortalState, { icon: IconName; tone: Tone }> = {
   unlisted: { icon: 'eyeOff', tone: 'neutral' },
   pending: { icon: 'cloudUpload', tone: 'warning' },
+  unsynced: { icon: 'cloudAlert', tone: 'error' },
   listed: { icon: 'globe', tone: 'success' },
   refused: { icon: 'cloudAlert', tone: 'error' },
   unreachable: { icon: 'cloudAlert', tone: 'error' },
@@ -27,7 +28,7 @@ export function ListingPortalRow({ listing }: { listing: Listing }): ReactNode {
   const isOwner = useIsOwner(listing);
   const isOnline = useIsOnline();
   const retrySync = useCallable(retryListingSyncContract);
-  const state = getPortalState(listing, useDraftStatus('listings', listing.id) !== null);
+  const state = getPortalState(listing, useDraftStatus('listings', listing.id));
   const canRetry = isOwner && listing.portalSync?.status === 'failed';
 
   return (

@@ -8,7 +8,7 @@ const NEXT_STATUSES: Record<ListingStatus, ListingStatus[]> = {
   removed: [],
 };
 
-export type PortalState = 'unlisted' | 'pending' | 'listed' | 'refused' | 'unreachable';
+export type PortalState = 'unlisted' | 'pending' | 'unsynced' | 'listed' | 'refused' | 'unreachable';
 
 export function canChangeListingStatus(currentStatus: ListingStatus, nextStatus: ListingStatus): boolean {
   return NEXT_STATUSES[currentStatus].includes(nextStatus);
@@ -16,10 +16,11 @@ export function canChangeListingStatus(currentStatus: ListingStatus, nextStatus:
 
 export function getPortalState(
   { status, portalSync, publishedAt }: Listing,
-  hasPendingMutations: boolean,
+  draftStatus: 'queued' | 'failed' | null,
 ): PortalState {
   if (status !== 'published' && !publishedAt) return 'unlisted';
   if (portalSync?.failure) return portalSync.failure;
-  if (hasPendingMutations || !portalSync) return 'pending';
+  if (draftStatus === 'failed') return 'unsynced';
+  if (draftStatus === 'queued' || !portalSync) return 'pending';
   return status === 'published' ? 'listed' : 'unlisted';
 }
