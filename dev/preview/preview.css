@@ -22,3 +22,8 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
 textarea {
   field-sizing: content;
 }
+
+/* A browser scrolls a box with hidden overflow to reveal a focused field, which lifts an opening sheet. A phone does not. */
+div[style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { expect } from '@playwright/test';
+
 import { backend } from '@/__tests__/support/backend';
 import { DEMO_AGENTS } from '@/dev/seed/agents';
 import { MINUTE_MS } from '@/domain/time';
@@ -114,6 +116,8 @@ defineScene('listing-price', {
   async prepareScreen(page, t) {
     await selectMenuAction(page, t, t('listings.price.change'));
     await fillField(page, t('listings.price.new'), t('common.languageCode') === 'zh' ? '898' : '8980000');
+    // The field takes the focus while the sheet is still below the screen, which must not scroll the sheet's container.
+    expect(await page.locator('div').evaluateAll((boxes) => boxes.filter(({ scrollTop }) => scrollTop).length)).toBe(0);
   },
 });
 
