@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { DAY_MS } from '@/domain/time';
+import { addTimestamp } from '@/functions/src/core/records';
+
 import { fillField, launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
 import { buildListing } from '../support/builders';
@@ -12,6 +15,7 @@ import {
   useMicrophonePermissions,
 } from '../support/mocks/camera';
 import { listPartnerRequests, postWebhook, setFault } from '../support/sandbox';
+import { waitForStoredText } from '../support/storedText';
 import { buildAudienceBody, buildLiveSession, readSandboxStream } from '../support/studioBuilders';
 import { waitUntil } from '../support/waitUntil';
 
@@ -85,6 +89,21 @@ test('edits the listings of a scheduled stream', async () => {
 
   const body = await waitForPortalBody(id, (candidate) => candidate.listingIds.length === 1);
   expect(body.listingIds).toEqual([listingIds[0]]);
+});
+
+test('keeps a field that another phone changed while the form was open', async () => {
+  const { id, agentId } = await seedSession({ scheduledAt: Date.now() + DAY_MS });
+  const ref = backend.db.doc(`liveSessions/${id}`);
+  await launchApp({ agentId, url: `/studio/live-editor?id=${id}` });
+  await fillField('Title', 'Evening tour');
+  const scheduledAt = Date.now() + 2 * DAY_MS;
+  await ref.update(addTimestamp({ scheduledAt }));
+  await waitForStoredText(agentId, String(scheduledAt));
+
+  await pressControl('Save schedule');
+
+  await waitUntil(async () => (await ref.get()).get('title') === 'Evening tour');
+  expect((await ref.get()).get('scheduledAt')).toBe(scheduledAt);
 });
 
 test('cancels a scheduled stream', async () => {

@@ -1,9 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { fillField, launchApp, pressControl } from '../support/app';
 import { backend } from '../support/backend';
+import { buildListing } from '../support/builders';
 import { seedAdvertiser } from '../support/promotionBackend';
 import { setFault } from '../support/sandbox';
+import { seedStore } from '../support/storeBuilders';
 import { waitForStoredText } from '../support/storedText';
 import { waitUntil } from '../support/waitUntil';
 
@@ -159,4 +162,20 @@ test('shows a manager the promotion of a colleague without controls', async () =
 
   expect(await screen.findByText('This belongs to Chen Jing. You can only view it.')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
+});
+
+test("ends a manager's filter on a colleague, which would hide the new promotion", async () => {
+  const { id: agentId } = (await seedStore(backend)).manager;
+  await backend.db.doc(`wallets/${agentId}`).update({ balanceFen: 10_000 });
+  const listing = await backend.seedRecord('listings', buildListing({ agentId }));
+  await launchApp({ agentId, url: '/promotions' });
+  await pressControl('Only me');
+  await pressControl('Wang Lei');
+  act(() => router.push(`/promotions/setup?listingId=${listing.id}`));
+
+  await pressControl('Start promotion');
+  await screen.findByText('Your listing is being promoted');
+  act(() => router.back());
+
+  expect(await screen.findByRole('button', { name: /^Riverside Garden/ })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +26,7 @@ export function LiveSessionForm({ session }: { session?: LiveSession }): ReactNo
   const isOnline = useIsOnline();
   const confirmAction = useConfirm();
   const { saveSession, endSession } = useLiveSessionActions();
+  const [baseSession] = useState(session);
   const { control, handleSubmit } = useForm<LiveForm>({
     resolver: createResolver(buildLiveFormSchema(useNow())),
     defaultValues: {
@@ -39,7 +40,7 @@ export function LiveSessionForm({ session }: { session?: LiveSession }): ReactNo
   const startsNow = useWatch({ control, name: 'scheduledAt' }) === null;
 
   async function submitSession(form: LiveForm): Promise<void> {
-    const id = await saveSession(form, session);
+    const id = await saveSession(form, baseSession);
     allowLeaving();
     if (form.scheduledAt === null) return router.replace({ pathname: '/studio/live', params: { id } });
     showToast(t('live.scheduled'));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFieldArray, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,20 +10,22 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { MAX_QUICK_REPLY_COUNT, quickRepliesFormSchema } from '@/domain/chats/forms';
+import { useAccount } from '@/hooks/useAccount';
 import { useQuickReplies } from '@/hooks/useChats';
-import { useSaveProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/useProfile';
 import { goBack } from '@/lib/navigation';
 
 export default function QuickRepliesScreen(): ReactNode {
   const { t } = useTranslation();
-  const saveProfile = useSaveProfile();
+  const { writer } = useAccount();
+  const [baseProfile] = useState(useProfile());
   const defaultValues = { replies: useQuickReplies().map((text) => ({ text })) };
   const { control, handleSubmit } = useForm({ resolver: createResolver(quickRepliesFormSchema), defaultValues });
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'replies' });
   const allowLeaving = useDiscardGuard(useFormState({ control }).isDirty);
 
   async function saveReplies(values: { quickReplies: string[] }): Promise<void> {
-    await saveProfile(values);
+    await writer.updateRecord('agents', baseProfile, values);
     showToast(t('common.saved'));
     allowLeaving();
     goBack();
