@@ -1,4 +1,4 @@
-import { applyConflictChoice, listConflictingFields } from '@/domain/sync/conflicts';
+import { applyConflictChoice, isUpdateRedundant, listConflictingFields } from '@/domain/sync/conflicts';
 import { mergeCorrection } from '@/domain/sync/corrections';
 import { mustWaitFor } from '@/domain/sync/ordering';
 
@@ -78,4 +78,14 @@ test('a read marker that moved on both phones is not a conflict', () => {
   const mutation = buildMutation({ collection: 'chats', changes: { readCount: 5 }, baseValues: { readCount: 2 } });
 
   expect(listConflictingFields(mutation, { readCount: 4 })).toEqual([]);
+});
+
+test.each([
+  [4, false],
+  [5, true],
+  [6, true],
+])('a read marker of 5 against the stored marker %i is redundant: %s', (readCount, expected) => {
+  const mutation = buildMutation({ collection: 'chats', changes: { readCount: 5 }, baseValues: { readCount: 2 } });
+
+  expect(isUpdateRedundant(mutation, { readCount })).toBe(expected);
 });

@@ -25,6 +25,12 @@ function isOverwritable({ collection, baseValues }: PendingMutation, field: stri
   return (collection === 'chats' && field === 'readCount') || (collection === 'agents' && field === 'language');
 }
 
+/** True when the server needs none of the update: it holds the same values, or another phone has read further. */
+export function isUpdateRedundant({ collection, changes }: PendingMutation, serverRecord: FieldValues): boolean {
+  if (collection === 'chats' && Number(changes.readCount) < Number(serverRecord.readCount)) return true;
+  return listChangedFields(serverRecord, changes).length === 0;
+}
+
 /** Lists the fields that the server holds with neither the base value nor the new value. */
 export function listConflictingFields(mutation: PendingMutation, serverRecord: FieldValues): string[] {
   const changedOnServer = listChangedFields(serverRecord, mutation.baseValues);

@@ -1,5 +1,6 @@
 import { decodeRecord, type FieldValues } from '@/domain/record';
-import { listChangedFields, type MutationFailure, type PendingMutation } from '@/domain/sync/mutation';
+import { isUpdateRedundant } from '@/domain/sync/conflicts';
+import type { MutationFailure, PendingMutation } from '@/domain/sync/mutation';
 import { explainRefusal, findUpdateFailure } from '@/domain/sync/refusal';
 import { doc, getDocFromServer, runTransaction, serverTimestamp, type DocumentSnapshot } from '@/vendor/firestore';
 
@@ -40,7 +41,7 @@ export async function commitMutation(
           transaction.set(ref, { agentId, updatedAt, isDeleted: true });
           return null;
         }
-        if (listChangedFields(serverRecord, changes).length === 0) return null;
+        if (isUpdateRedundant(mutation, serverRecord)) return null;
         const failure = findUpdateFailure(mutation, serverRecord);
         if (failure) return failure;
         transaction.update(ref, { ...changes, updatedAt, mutationIds });
