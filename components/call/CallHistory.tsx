@@ -45,6 +45,7 @@ function CallRow({ call }: { call: Call }): ReactNode {
         control={
           !isCallActive(call) && (
             <IconButton
+              key={call.id}
               icon="phone"
               variant="tinted"
               label={t('calls.callName', { name })}

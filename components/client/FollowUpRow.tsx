@@ -37,12 +37,14 @@ function FollowUpEditorSheet({ followUp, ...sheet }: SheetProps & { followUp: Fo
   const { control, handleSubmit, reset } = useForm({
     resolver: createResolver(followUpFormSchema),
     values: { type: followUp.type, text: followUp.text },
+    // A change from another phone must not replace typed text.
+    resetOptions: { keepDirtyValues: true },
   });
   useDiscardGuard(useFormState({ control }).isDirty);
 
   const submitForm = handleSubmit(async (values) => {
     await writer.updateRecord('followUps', followUp, { text: values.text });
-    reset(values);
+    reset(values, { keepDirtyValues: false });
     sheet.onClose();
   });
 

@@ -39,12 +39,14 @@ export function TextEntrySheet({
   const { control, handleSubmit, reset, setValue } = useForm({
     resolver: createResolver(z.object({ text: textSchema })),
     values: { text: savedText },
+    // A change from another phone must not replace typed text.
+    resetOptions: { keepDirtyValues: true },
   });
   const typedText = useWatch({ control, name: 'text' });
   const submitText = handleSubmit(async ({ text }) => {
     await onSubmit(text);
     sheet.onClose();
-    reset();
+    reset(undefined, { keepDirtyValues: false });
   });
 
   return (
