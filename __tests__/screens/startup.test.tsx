@@ -13,8 +13,7 @@ const IMPORTERS_BY_LIBRARY = {
   'react-native-webrtc': '@/components/native/nativeLiveCamera',
   'react-native-webview': '@/components/native/NativeTourWebView',
   pannellum: '@/lib/studio/tourPage',
-  'd3-array': '@/components/charts/LinePlot',
-  'd3-shape': '@/components/calculator/DonutChart',
+  d3: '@/components/charts/LinePlot',
 };
 
 // Jest runs a factory when its module is first required, which is when Metro would evaluate the module.
@@ -22,8 +21,7 @@ jest.mock('react-native-maps', () => mockRejectEvaluation('react-native-maps'));
 jest.mock('react-native-webrtc', () => mockRejectEvaluation('react-native-webrtc'));
 jest.mock('react-native-webview', () => mockRejectEvaluation('react-native-webview'));
 jest.mock('@/lib/generated/pannellum', () => mockRejectEvaluation('pannellum'));
-jest.mock('d3-array', () => mockRejectEvaluation('d3-array'));
-jest.mock('d3-shape', () => mockRejectEvaluation('d3-shape'));
+jest.mock('@/vendor/d3', () => mockRejectEvaluation('d3'));
 
 // The preset's stub of the native module returns malformed responses.
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
