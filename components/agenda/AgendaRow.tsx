@@ -89,7 +89,7 @@ export function AgendaRow({ item, nowMs, hidesDay = false }: AgendaRowProps): Re
           details
         )
       }
-      control={item.kind === 'followUp' && isOwner && <CompleteFollowUpButton client={item.client} />}
+      control={item.kind === 'followUp' && isOwner && <CompleteFollowUpButton key={item.id} client={item.client} />}
       onPress={() => router.push(toAppHref(getAgendaItemUrl(item)))}
     />
   );

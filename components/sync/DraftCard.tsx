@@ -76,7 +76,7 @@ function ChangedValues({ mutation, record }: { mutation: PendingMutation; record
           {label}
         </Text>
         <Column fill>
-          <Text variant="secondary" selectable numberOfLines={failure ? undefined : 2}>
+          <Text variant="secondary" selectable={failure !== null} numberOfLines={failure ? undefined : 2}>
             {value ?? t('sync.emptyValue')}
           </Text>
         </Column>
@@ -116,11 +116,11 @@ export function DraftCard({ mutation, isBlocked }: Omit<Draft, 'id'>): ReactNode
       )}
       {isBlocked && <Notice tone="neutral" message={t('sync.blocked')} />}
       {operation !== 'delete' && <ChangedValues mutation={mutation} record={record} />}
+      {/* The keys reset the controls when the list recycles this card for another draft. */}
       {failure?.serverValues ? (
-        // The key resets the choices when the list recycles this card for another draft.
         <ConflictChoices key={mutationId} mutation={mutation} record={record} serverValues={failure.serverValues} />
       ) : (
-        <DraftActions mutation={mutation} />
+        <DraftActions key={mutationId} mutation={mutation} />
       )}
     </Card>
   );
