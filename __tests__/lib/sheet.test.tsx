@@ -1,7 +1,7 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { NavigationContext } from 'expo-router/react-navigation';
-import { BackHandler } from 'react-native';
+import { BackHandler, Text } from 'react-native';
 
 import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import { Sheet } from '@/components/ui/Sheet';
@@ -72,6 +72,37 @@ test.each([
   act(() => listeners.blur());
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+describe('for a screen reader', () => {
+  const buildScreen = (...openTitles) => (
+    <>
+      <Text>Screen</Text>
+      {['Lower', 'Upper'].map((title) => (
+        <Sheet key={title} isOpen={openTitles.includes(title)} title={title} onClose={jest.fn()} />
+      ))}
+    </>
+  );
+  const listReadableTexts = () => screen.queryAllByText(/./).map(({ props }) => props.children);
+
+  test('hides the screen and the sheets beneath the top sheet', async () => {
+    render(buildScreen('Lower'), { wrapper: KitProviders });
+    await screen.findByText('Lower');
+
+    screen.rerender(buildScreen('Lower', 'Upper'));
+
+    await screen.findByText('Upper');
+    expect(listReadableTexts()).toEqual(['Upper']);
+  });
+
+  test('shows the screen again when the last sheet closes', async () => {
+    render(buildScreen('Lower'), { wrapper: KitProviders });
+    await screen.findByText('Lower');
+
+    screen.rerender(buildScreen());
+
+    expect(listReadableTexts()).toEqual(['Screen']);
+  });
 });
 
 test('resolves a confirmation to false when another replaces it', async () => {

@@ -17,7 +17,7 @@ async function startTour(...fileNames) {
   await pressControl('Riverside Garden');
   selectGalleryFiles(...fileNames);
   await pressControl('Add panoramas');
-  await screen.findByLabelText('Name of room 1');
+  await screen.findByLabelText('Name of room 1', { includeHiddenElements: true });
   return {
     ...app,
     waitForReadyTour: () => waitForDocument(`vrTours/${getTourId(id)}`, ({ status }) => status === 'ready'),
@@ -58,6 +58,7 @@ test('refuses an ordinary photo with the reason and keeps the panorama', async (
   await startTour('kitchen-1.jpg', 'panorama-bedroom.jpg');
 
   expect(await screen.findByText(/kitchen-1.jpg: This is not a panorama/)).toBeOnTheScreen();
+  await pressControl('Close');
   expect(screen.getAllByLabelText(/Name of room/)).toHaveLength(1);
 });
 

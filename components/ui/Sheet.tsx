@@ -14,6 +14,7 @@ import { createStyles } from '@/lib/theme';
 
 import { IconButton } from './Button';
 import { Row } from './Layout';
+import { useIsTopSheet } from './openSheets';
 import { Text } from './Text';
 import { useBlurListener } from './useBlurListener';
 
@@ -49,6 +50,7 @@ function SheetModal({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const isTopSheet = useIsTopSheet(isOpen);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const requestClose = useEffectEvent(() => {
@@ -103,7 +105,7 @@ function SheetModal({
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView
-        aria-hidden={!isOpen}
+        aria-hidden={!isTopSheet}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { Column } from './Layout';
+import { useHasOpenSheet } from './openSheets';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -35,6 +36,7 @@ export function useConfirm(): ConfirmAction {
 
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const hasOpenSheet = useHasOpenSheet();
   const [request, setRequest] = useState<ConfirmationRequest>();
 
   // A request that another replaces counts as declined. For an answered request this has no effect.
@@ -54,7 +56,10 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ConfirmContext value={confirmAction}>
       <BottomSheetModalProvider>
-        {children}
+        {/* A collapsable view would be created natively when it becomes hidden, which moves the screens. */}
+        <Column fill collapsable={false} aria-hidden={hasOpenSheet}>
+          {children}
+        </Column>
         {request && (
           <Sheet
             key={request.requestId}
