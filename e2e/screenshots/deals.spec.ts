@@ -56,8 +56,8 @@ defineScene('deal-cancel', {
 
 defineScene('deal-new', {
   url: '/deals/new?listingId=riverside-garden&clientId=mr-zhou',
-  prepareScreen: (page, t) =>
-    fillField(page, t('deals.fields.deposit'), t('common.languageCode') === 'zh' ? '200' : '2000000'),
+  prepareScreen: (page, t, language) =>
+    fillField(page, t('deals.fields.deposit'), language === 'zh' ? '200' : '2000000'),
 });
 
 defineScene('deal-new-invalid', {

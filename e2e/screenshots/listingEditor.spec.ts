@@ -61,13 +61,13 @@ defineScene('editor-new', { url: NEW_LISTING_URL });
 
 defineScene('editor-blocked', {
   seedData: () => seedMediaFault('slow'),
-  async prepareScreen(page, t) {
+  async prepareScreen(page, t, language) {
     await addTwoPhotos(page, t);
     await fillField(page, t('property.fields.community'), '花园里');
     await getControl(page, t('property.fields.district')).click();
-    await getControl(page, getRegionName(PUDONG, t('common.languageCode'))).click();
+    await getControl(page, getRegionName(PUDONG, language)).click();
     await fillField(page, t('property.fields.areaM2'), '89.5');
-    await fillField(page, t('property.fields.price'), t('common.languageCode') === 'zh' ? '680' : '6,800,000');
+    await fillField(page, t('property.fields.price'), language === 'zh' ? '680' : '6,800,000');
     await getControl(page, t('listingEditor.publish')).click();
   },
 });

@@ -113,9 +113,9 @@ defineScene('listing-menu', {
 
 defineScene('listing-price', {
   url: DETAIL_URL,
-  async prepareScreen(page, t) {
+  async prepareScreen(page, t, language) {
     await selectMenuAction(page, t, t('listings.price.change'));
-    await fillField(page, t('listings.price.new'), t('common.languageCode') === 'zh' ? '898' : '8980000');
+    await fillField(page, t('listings.price.new'), language === 'zh' ? '898' : '8980000');
     // The field takes the focus while the sheet is still below the screen, which must not scroll the sheet's container.
     expect(await page.locator('div').evaluateAll((boxes) => boxes.filter(({ scrollTop }) => scrollTop).length)).toBe(0);
   },

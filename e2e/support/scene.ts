@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
 import { DEMO_AGENTS } from '@/dev/seed/agents';
+import type { Language } from '@/domain/language';
 import { en } from '@/lib/i18n/locales/en';
 import { zh } from '@/lib/i18n/locales/zh';
 
@@ -23,7 +24,7 @@ interface Scene extends SceneStart {
   /** Seeds data of the scene's own. Scenes must not change the demo store, which they share. */
   seedData?: () => Promise<SceneStart>;
   /** Brings the screen into the state to capture, and waits for it. */
-  prepareScreen?: (page: Page, t: TFunction) => Promise<unknown>;
+  prepareScreen?: (page: Page, t: TFunction, language: Language) => Promise<unknown>;
   /** Captures a skeleton or a spinner instead of waiting for it to end. */
   isLoading?: boolean;
 }
@@ -60,7 +61,7 @@ export function defineScene(name: string, scene: Scene) {
         await emulateTextScale(page);
         await openApp(page, { url, agentId: agentId ?? undefined });
         await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
-        await scene.prepareScreen?.(page, t);
+        await scene.prepareScreen?.(page, t, language);
         if (!scene.isLoading) await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
         await page.waitForTimeout(TRANSITION_DURATION_MS);
         await shrinkTextToFit(page);
@@ -71,6 +72,7 @@ export function defineScene(name: string, scene: Scene) {
           await page.screenshot({ path: `screenshots/${name}.${language}.${colorScheme}.png` });
         }
         await captureScrolledContent(page, `screenshots/${name}.${language}.full.png`);
+        expect(await page.getByText(t('common.crashed')).count(), 'The crash screen is shown').toBe(0);
         expect(await findTextFaults(page)).toEqual([]);
       });
     });
