@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
@@ -52,13 +52,15 @@ function RowList<Item extends { id: string }>({
 }: RowListProps<Item>): ReactNode {
   const padding = useBodyPadding();
   const refreshControl = useRefreshControl(onRefresh);
-  const isInitialRender = useDeferredValue(false, rows.length > INITIAL_ROW_COUNT);
+  // Not `useDeferredValue`: FlashList mutates its layout while it renders, so an interrupted render makes it read past `data`.
+  const [isInitialRender, setIsInitialRender] = useState(rows.length > INITIAL_ROW_COUNT);
 
   return (
     <FlashList
       {...listProps}
       data={isInitialRender ? rows.slice(0, INITIAL_ROW_COUNT) : rows}
       onEndReached={isInitialRender ? undefined : onEndReached}
+      onLoad={() => setIsInitialRender(false)}
       keyExtractor={getItemKey}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <View style={{ gap: spacing.md, paddingBottom: spacing.md }}>{header}</View> : null}
