@@ -18,6 +18,5 @@ export function useIsTopSheet(isOpen: boolean): boolean {
     return () => useOpenSheets.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
   }, [isOpen, sheetId]);
 
-  // The library ignores renders of a sheet that is closing, so the result must change before the effect runs.
-  return useOpenSheets(({ sheetIds }) => isOpen && sheetIds.at(-1) === sheetId);
+  return useOpenSheets(({ sheetIds }) => sheetIds.at(-1) === sheetId);
 }
