@@ -1,9 +1,10 @@
 // Each parser returns a GB/T 2260 code, or undefined for a name that is unknown or ambiguous.
 import { CITY_NAMES, DISTRICT_NAMES } from '../generated/regionNames';
 import { getCityOfDistrict } from '../regions';
+import { shortenRegionName } from '../regionShortName';
 import { normalizeValueText } from './numbers';
 
-const SUFFIX_PATTERN = /(?<=.{2})(自治州|自治县|新区|地区|街道|[市区县镇]|newarea|district|county|city)$/;
+const ENGLISH_SUFFIX_PATTERN = /(?<=.{2})(newarea|district|county|city)$/;
 const nameIndexes = new Map<object, Map<string, string[]>>();
 
 function normalizeName(name: string): string {
@@ -22,7 +23,8 @@ function buildNameIndex(table: typeof CITY_NAMES): Map<string, string[]> {
 function findCodes(table: typeof CITY_NAMES, text: string): string[] {
   const index = nameIndexes.get(table) ?? buildNameIndex(table);
   const name = normalizeName(text);
-  return [...new Set([name, name.replace(SUFFIX_PATTERN, '')].flatMap((key) => index.get(key) ?? []))];
+  const keys = [name, `${name}区`, shortenRegionName(name), name.replace(ENGLISH_SUFFIX_PATTERN, '')];
+  return [...new Set(keys.flatMap((key) => index.get(key) ?? []))];
 }
 
 export function parseCity(text: string, preferredCity: string): string | undefined {
