@@ -16,7 +16,8 @@ const MAX_CLICKS_PER_COMMIT = 2000;
 /** A transaction over more wallets would often contend with those of other instances. */
 const MAX_GROUPS_PER_COMMIT = 20;
 const MAX_SMALL_GROUP_CLICK_COUNT = MAX_CLICKS_PER_COMMIT / MAX_GROUPS_PER_COMMIT;
-const SHARED_COMMIT_CONCURRENCY = 4;
+/** More commits at once are smaller, and each round trip costs this instance CPU time. */
+const SHARED_COMMIT_CONCURRENCY = 3;
 
 const LOW_BALANCE_NOTIFICATION: AgentNotification = {
   kind: 'wallet',
