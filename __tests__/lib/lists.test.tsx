@@ -12,7 +12,7 @@ import { ServicesContext } from '@/lib/services/context';
 
 import { KitProviders } from '../support/KitProviders';
 
-/** Delivers the rows outside `act`, which would flush the deferred render too. Resolves after the urgent render. */
+/** Delivers the rows outside `act`, and resolves before FlashList's `onLoad` adds the later rows. */
 async function renderRows(rowCount, listProps = {}) {
   const useRows = create(() => ({ data: [] }));
   function List() {

@@ -13,7 +13,7 @@ import { radius, spacing } from '@/constants/tokens';
 import { createStyles } from '@/lib/theme';
 
 import { IconButton } from './Button';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { useIsTopSheet } from './openSheets';
 import { Text } from './Text';
 import { useBlurListener } from './useBlurListener';
@@ -104,18 +104,22 @@ function SheetModal({
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      <BottomSheetScrollView
-        aria-hidden={!isTopSheet}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
-        <Row gap="md" justify="space-between">
-          <Text variant="section" role="heading">
-            {title}
-          </Text>
-          <IconButton icon="x" size={32} label={t('common.close')} onPress={onClose} />
-        </Row>
-        {children}
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        {/* A native scroll view ignores `aria-hidden`. */}
+        <Column
+          gap="md"
+          collapsable={false}
+          aria-hidden={!isTopSheet}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <Row gap="md" justify="space-between">
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+            <IconButton icon="x" size={32} label={t('common.close')} onPress={onClose} />
+          </Row>
+          {children}
+        </Column>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -133,5 +137,5 @@ export function Sheet(props: SheetLayoutProps): ReactNode {
 const useStyles = createStyles((colors) => ({
   background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
   handle: { width: 36, backgroundColor: colors.border },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
 }));
