@@ -16,7 +16,7 @@ async function renderSheet(initialText) {
   const buildSheet = (savedText) => <TextEntrySheet {...props} isOpen title="Edit" savedText={savedText} />;
   render(buildSheet(initialText), { wrapper: KitProviders });
   const field = await screen.findByDisplayValue(initialText);
-  return { field, setSavedText: (savedText) => screen.rerender(buildSheet(savedText)) };
+  return { field, onSubmit: props.onSubmit, setSavedText: (savedText) => screen.rerender(buildSheet(savedText)) };
 }
 
 test('follows the saved text while nothing is typed', async () => {
@@ -34,6 +34,17 @@ test('keeps typed text when the saved text changes', async () => {
   setSavedText('From another phone');
 
   expect(field).toHaveDisplayValue('Typed');
+});
+
+test('submits the saved text at which typing began as the base', async () => {
+  const { field, onSubmit, setSavedText } = await renderSheet('First');
+  setSavedText('Second');
+  fireEvent.changeText(field, 'Typed');
+  setSavedText('From another phone');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(onSubmit).toHaveBeenCalledWith('Typed', 'Second');
 });
 
 test('clears typed text after a submit', async () => {

@@ -20,6 +20,7 @@ import { IconTile, ListRow } from '../ui/ListRow';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/Toast';
+import { useBaseText } from '../ui/useBaseText';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 
 const TILES = {
@@ -40,10 +41,12 @@ function FollowUpEditorSheet({ followUp, ...sheet }: SheetProps & { followUp: Fo
     // A change from another phone must not replace typed text.
     resetOptions: { keepDirtyValues: true },
   });
-  useDiscardGuard(useFormState({ control }).isDirty);
+  const { isDirty } = useFormState({ control });
+  const baseText = useBaseText(followUp.text, isDirty);
+  useDiscardGuard(isDirty);
 
   const submitForm = handleSubmit(async (values) => {
-    await writer.updateRecord('followUps', followUp, { text: values.text });
+    await writer.updateRecord('followUps', { ...followUp, text: baseText }, { text: values.text });
     reset(values, { keepDirtyValues: false });
     sheet.onClose();
   });

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { dealNotesSchema, type Deal } from '@/domain/deals/deal';
-import { useDealWriter } from '@/hooks/useDeals';
+import { useAccount } from '@/hooks/useAccount';
 
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -11,7 +11,7 @@ import { TextEntrySheet } from '../ui/TextEntrySheet';
 
 export function DealNotes({ deal, isEditable }: { deal: Deal; isEditable: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { updateDeal } = useDealWriter(deal);
+  const { writer } = useAccount();
   const [isEditing, setIsEditing] = useState(false);
   const editAction = {
     label: t(deal.notes ? 'deals.notes.edit' : 'deals.notes.add'),
@@ -35,7 +35,7 @@ export function DealNotes({ deal, isEditable }: { deal: Deal; isEditable: boolea
         textSchema={dealNotesSchema}
         multiline
         submitLabel={t('common.save')}
-        onSubmit={(notes) => updateDeal({ notes })}
+        onSubmit={(notes, baseNotes) => writer.updateRecord('deals', { ...deal, notes: baseNotes }, { notes })}
       />
     </>
   );

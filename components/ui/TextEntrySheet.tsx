@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { createResolver } from '@/lib/createResolver';
 import * as z from '@/vendor/zod';
@@ -9,12 +9,14 @@ import { ChipGroup } from './Chip';
 import { FormTextField } from './FormTextField';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
+import { useBaseText } from './useBaseText';
 
 interface TextEntrySheetProps extends SheetProps {
   label: string;
   textSchema: z.ZodMiniString<string>;
   submitLabel: string;
-  onSubmit: (text: string) => Promise<void>;
+  /** `baseText` is the `savedText` that the agent edited. */
+  onSubmit: (text: string, baseText: string) => Promise<void>;
   savedText?: string;
   message?: string;
   /** Chips that fill the field. */
@@ -43,8 +45,9 @@ export function TextEntrySheet({
     resetOptions: { keepDirtyValues: true },
   });
   const typedText = useWatch({ control, name: 'text' });
+  const baseText = useBaseText(savedText, useFormState({ control }).isDirty);
   const submitText = handleSubmit(async ({ text }) => {
-    await onSubmit(text);
+    await onSubmit(text, baseText);
     sheet.onClose();
     reset(undefined, { keepDirtyValues: false });
   });
