@@ -3,7 +3,7 @@ import { buildClient } from '@/__tests__/support/builders';
 import { buildLead } from '@/__tests__/support/clientBuilders';
 import { HOUR_MS } from '@/domain/time';
 
-import { fillField, getControl, getText } from '../support/preview';
+import { fillField, getControl } from '../support/preview';
 import { defineScene } from '../support/scene';
 
 async function seedNewAgent() {
@@ -45,7 +45,7 @@ defineScene('client-lost', { url: '/clients/mr-luo' });
 
 defineScene('client-timeline', {
   url: '/clients/ms-lin',
-  prepareScreen: (page) => getText(page, '厨房偏小').scrollIntoViewIfNeeded(),
+  prepareScreen: (page) => page.getByRole('button', { name: /^(Viewing|带看) · / }).scrollIntoViewIfNeeded(),
 });
 
 defineScene('client-of-colleague', {

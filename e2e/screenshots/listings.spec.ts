@@ -117,7 +117,9 @@ defineScene('listing-price', {
     await selectMenuAction(page, t, t('listings.price.change'));
     await fillField(page, t('listings.price.new'), language === 'zh' ? '898' : '8980000');
     // The field takes the focus while the sheet is still below the screen, which must not scroll the sheet's container.
-    expect(await page.locator('div').evaluateAll((boxes) => boxes.filter(({ scrollTop }) => scrollTop).length)).toBe(0);
+    await expect
+      .poll(() => page.locator('div').evaluateAll((boxes) => boxes.filter(({ scrollTop }) => scrollTop).length))
+      .toBe(0);
   },
 });
 
