@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Promotion } from '@/domain/promotions/promotion';
 import type { DailyStats } from '@/domain/statistics/counters';
@@ -69,7 +69,7 @@ export function useChargeHistory(): ChargeHistory {
   const isOnline = useIsOnline();
   const balanceFen = useBalanceFen();
   const dailyStats = useMonthStats() ?? [];
-  const { data, isError, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, isError, refetch, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: CHARGES_QUERY_KEY,
     meta: PERSISTED_QUERY,
     initialPageParam: null as unknown[] | null,
@@ -83,11 +83,19 @@ export function useChargeHistory(): ChargeHistory {
       }),
   });
   const resource = useQueryResource({ data, isError, refetch });
+  const [requestedPageCount, setRequestedPageCount] = useState(0);
+  const pageCount = data?.pages.length ?? 0;
+  const isPageMissing = hasNextPage && isOnline && !isError && pageCount < requestedPageCount;
 
   // Every charge changes the mirrored balance, so the history stays current without a listener of its own.
   useEffect(() => {
     if (isOnline && balanceFen !== undefined) void refetch();
   }, [balanceFen, isOnline, refetch]);
+
+  // A refetch cancels or ignores a request for the next page, which is therefore repeated afterwards.
+  useEffect(() => {
+    if (isPageMissing && !isFetching) void fetchNextPage();
+  }, [isPageMissing, isFetching, fetchNextPage]);
 
   useEffect(() => () => void removeOlderPages(queryClient), [queryClient]);
 
@@ -95,9 +103,11 @@ export function useChargeHistory(): ChargeHistory {
     ...resource,
     data: buildChargeHistory(data?.pages.flat() ?? [], hasNextPage, dailyStats),
     hasNextPage,
-    isLoadingNextPage: isFetchingNextPage,
+    isLoadingNextPage: isFetchingNextPage || isPageMissing,
     loadNextPage() {
-      if (hasNextPage && isOnline) void fetchNextPage({ cancelRefetch: false });
+      if (!hasNextPage || !isOnline) return;
+      setRequestedPageCount(pageCount + 1);
+      void fetchNextPage({ cancelRefetch: false });
     },
   };
 }

@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { DAY_MS } from '@/domain/time';
+import { addTimestamp } from '@/functions/src/core/records';
+import * as queries from '@/lib/api/queries';
 import * as queryCache from '@/lib/stores/queryCache';
 
 import { fillField, launchApp, pressControl } from '../support/app';
@@ -107,20 +109,44 @@ describe('top-up', () => {
 });
 
 describe('charge history', () => {
-  /** Opens both pages of 35 charges that share one timestamp. */
-  async function openAllCharges() {
+  /** Opens the first page of 35 charges that share one timestamp. */
+  async function openCharges() {
     const { agentId, seedPromotion } = await seedAdvertiser(backend);
     const promotionId = await seedPromotion({ dailyBudgetFen: 10_000 });
     const clicks = Array.from({ length: 35 }, () => ({ ...buildClick(promotionId), clickedAt: new Date() }));
     await postWebhook('portalClickWebhook', { clicks });
     await launchApp({ agentId, url: '/wallet' });
+    await screen.findByText('Show earlier charges');
+    return { agentId };
+  }
+
+  async function openAllCharges() {
+    await openCharges();
     await pressControl('Show earlier charges');
-    await waitUntil(() => !screen.queryByText('Show earlier charges'));
+    await waitUntil(() => !screen.queryByRole('button', { name: 'Show earlier charges' }));
   }
 
   test('pages through charges without a gap or a repeat', async () => {
     await openAllCharges();
 
+    expect(screen.getByText('35 clicks · ¥70.00')).toBeVisible();
+  });
+
+  test('loads a page that was requested during a refresh', async () => {
+    const { agentId } = await openCharges();
+    const { fetchDocuments } = queries;
+    let releaseQueries;
+    const queriesReleased = new Promise((resolve) => (releaseQueries = resolve));
+    const fetchSpy = jest
+      .spyOn(queries, 'fetchDocuments')
+      .mockImplementation((...parameters) => queriesReleased.then(() => fetchDocuments(...parameters)));
+    await backend.db.doc(`wallets/${agentId}`).update(addTimestamp({ balanceFen: 1 }));
+    await waitUntil(() => fetchSpy.mock.calls.some(([, { definition }]) => definition.collection === 'clickCharges'));
+
+    await pressControl('Show earlier charges');
+    releaseQueries();
+
+    await waitUntil(() => !screen.queryByRole('button', { name: 'Show earlier charges' }));
     expect(screen.getByText('35 clicks · ¥70.00')).toBeVisible();
   });
 
