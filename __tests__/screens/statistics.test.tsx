@@ -124,6 +124,9 @@ describe('market', () => {
   });
 
   test('pulls the figures of a new city on request', async () => {
+    // An earlier attempt of this test may have pulled them.
+    const pulledSeries = await backend.db.collection('marketStats').where('city', '==', UNPULLED_REGION.city).get();
+    await Promise.all(pulledSeries.docs.map(({ ref }) => ref.delete()));
     const agent = await backend.seedAgent(UNPULLED_REGION);
     await launchApp({ agentId: agent.id, url: '/statistics' });
 

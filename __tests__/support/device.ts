@@ -18,7 +18,7 @@ import { getFilePath } from './demoMedia';
 
 setLogLevel('silent');
 // The emulator sometimes corrupts a listen stream, after which the SDK waits a minute. A retry opens a new stream.
-jest.retryTimes(2, { logErrorsBeforeRetry: true });
+jest.retryTimes(4, { logErrorsBeforeRetry: true });
 
 const filesDirectory = mkdtempSync(path.join(tmpdir(), 'menpai-device-'));
 afterAll(() => rmSync(filesDirectory, { recursive: true, force: true }));
