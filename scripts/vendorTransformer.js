@@ -25,7 +25,7 @@ function bundleVendorModule(filePath) {
   return outputFiles[0].text;
 }
 
-function transform(input) {
+function transformModule(input) {
   const filePath = path.resolve(input.options.projectRoot, input.filename);
   const src = path.dirname(filePath) === VENDOR_DIRECTORY ? bundleVendorModule(filePath) : input.src;
   return expoTransformer.transform({ ...input, src });
@@ -37,4 +37,4 @@ function getCacheKey(options) {
   return createHash('sha256').update(expoTransformer.getCacheKey(options)).update(lockfile).digest('hex');
 }
 
-module.exports = { transform, getCacheKey };
+module.exports = { transform: transformModule, getCacheKey };
