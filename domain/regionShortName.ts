@@ -1,7 +1,8 @@
 const ETHNIC_GROUPS =
   '([满回畲苗瑶侗壮各黎羌彝藏水傣佤白怒土]|达斡尔|朝鲜|土家|仫佬|毛南|仡佬|布依|哈尼|纳西|拉祜|布朗|景颇|傈僳|独龙|普米|裕固|保安|东乡|撒拉)族' +
   '|(蒙古|哈萨克|柯尔克孜|塔吉克|锡伯|维吾尔)族?';
-const AUTONOMY_PATTERN = new RegExp(`(?<=.{2})(${ETHNIC_GROUPS})*(自治[州县旗区]|(?<=族)区?)$`);
+/** No official name has more than four groups. Without that bound, the time to match a long cell would be quadratic. */
+const AUTONOMY_PATTERN = new RegExp(`(?<=.{2})(${ETHNIC_GROUPS}){0,4}(自治[州县旗区]|(?<=族)区?)$`);
 const SUFFIX_PATTERN = /(?<=.{2})(特别行政区|新区|地区|街道|[省市区县镇])$/;
 
 /** Zones keep their suffix, because the rest is the name of their city. The values are the English suffixes. */
