@@ -1,9 +1,1 @@
-const path = require('node:path');
-
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-config.transformer.babelTransformerPath = require.resolve('../../scripts/vendorTransformer');
-config.watchFolders = [path.resolve(__dirname, '../..')];
-
-module.exports = config;
+module.exports = require('../createMetroConfig')(__dirname);
