@@ -7,14 +7,15 @@ import { backend } from '../support/backend';
 import { seedCounters } from '../support/statisticsBuilders';
 import { seedActivity } from '../support/storeBuilders';
 
-/** Each deferred library, and the module of the app that imports it. */
-const IMPORTERS_BY_LIBRARY = {
-  'react-native-maps': '@/components/native/NativePinMap',
-  'react-native-webrtc': '@/components/native/nativeLiveCamera',
-  'react-native-webview': '@/components/native/NativeTourWebView',
-  pannellum: '@/lib/studio/tourPage',
-  d3: '@/components/charts/LinePlot',
-};
+/** Each deferred library, and a module of the app that imports it. */
+const LIBRARY_IMPORTERS = [
+  ['react-native-maps', '@/components/native/NativePinMap'],
+  ['react-native-webrtc', '@/components/native/nativeLiveCamera'],
+  ['react-native-webview', '@/components/native/NativeTourWebView'],
+  ['pannellum', '@/lib/studio/tourPage'],
+  ['d3', '@/components/charts/LinePlot'],
+  ['d3', '@/components/calculator/DonutChart'],
+];
 
 // Jest runs a factory when its module is first required, which is when Metro would evaluate the module.
 jest.mock('react-native-maps', () => mockRejectEvaluation('react-native-maps'));
@@ -40,6 +41,6 @@ test('starts on Home without evaluating maps, WebRTC, the tour viewer or charts'
   expect(await screen.findByRole('button', { name: /^Views, last 7 days 42/ })).toBeOnTheScreen();
 });
 
-test.each(Object.entries(IMPORTERS_BY_LIBRARY))('detects the evaluation of %s by %s', (libraryName, importerPath) => {
+test.each(LIBRARY_IMPORTERS)('detects the evaluation of %s by %s', (libraryName, importerPath) => {
   expect(() => jest.requireActual(importerPath)).toThrow(`${libraryName} was evaluated`);
 });
