@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CollectionName } from '@/domain/collections';
-import { listWrittenStrings, type PendingMutation } from '@/domain/sync/mutation';
+import { listWrittenStrings, type PendingMutation, type DraftStatus } from '@/domain/sync/mutation';
 import { mustWaitFor } from '@/domain/sync/ordering';
 
 import { useAccount } from './useAccount';
@@ -20,7 +20,7 @@ export function usePendingMutations(): PendingMutation[] {
 }
 
 /** Returns null when the server has every edit of the record. */
-export function useDraftStatus(collection: CollectionName, recordId: string): 'queued' | 'failed' | null {
+export function useDraftStatus(collection: CollectionName, recordId: string): DraftStatus {
   return useStore(useAccount().queue.store, ({ mutations }) => {
     const drafts = mutations.filter((mutation) => mutation.collection === collection && mutation.recordId === recordId);
     if (drafts.length === 0) return null;

@@ -37,7 +37,7 @@ describe('ResourceList', () => {
     expect(await screen.findByText('Row 8')).toBeOnTheScreen();
   });
 
-  test('does not take the end of the first rows for the end of the list', async () => {
+  test('does not call onEndReached for the initial rows', async () => {
     const onEndReached = jest.fn();
 
     await renderRows(30, { onEndReached });

@@ -16,7 +16,7 @@ interface PhotoProps {
   children?: ReactNode;
 }
 
-/** A cropped picture on a plain background. An icon stands in for a picture that is missing or fails to load. */
+/** A cropped picture on a plain background. An icon replaces a picture that is missing or fails to load. */
 export function Photo({ uri, style, children }: PhotoProps): ReactNode {
   const styles = useStyles();
   const { deviceFiles } = useServices();

@@ -1,3 +1,4 @@
+import type { DraftStatus } from '../sync/mutation';
 import type { Listing, ListingStatus } from './listing';
 
 const NEXT_STATUSES: Record<ListingStatus, ListingStatus[]> = {
@@ -14,10 +15,7 @@ export function canChangeListingStatus(currentStatus: ListingStatus, nextStatus:
   return NEXT_STATUSES[currentStatus].includes(nextStatus);
 }
 
-export function getPortalState(
-  { status, portalSync, publishedAt }: Listing,
-  draftStatus: 'queued' | 'failed' | null,
-): PortalState {
+export function getPortalState({ status, portalSync, publishedAt }: Listing, draftStatus: DraftStatus): PortalState {
   if (status !== 'published' && !publishedAt) return 'unlisted';
   if (portalSync?.failure) return portalSync.failure;
   if (draftStatus === 'failed') return 'unsynced';

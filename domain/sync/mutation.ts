@@ -92,3 +92,6 @@ export function listStrings(value: unknown): string[] {
 export function listWrittenStrings(mutation: PendingMutation): string[] {
   return listStrings([mutation.changes, mutation.call?.input]);
 }
+
+/** The state of a record's pending mutations, or null when it has none. */
+export type DraftStatus = 'queued' | 'failed' | null;
